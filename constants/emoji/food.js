@@ -1,0 +1,23 @@
+export default [
+    ['🥣', require('@lobehub/fluent-emoji-3d/assets/1f963.webp'), 'breakfast, cereal'],
+    ['🥪', require('@lobehub/fluent-emoji-3d/assets/1f96a.webp'), 'lunch, sandwich, lunchbox'],
+    [
+        '🍽️',
+        require('@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp'),
+        'dinner, table, dishes, dishwasher, plate, supper',
+    ],
+    ['🍎', require('@lobehub/fluent-emoji-3d/assets/1f34e.webp'), 'apple, fruit, snack'],
+    ['🥦', require('@lobehub/fluent-emoji-3d/assets/1f966.webp'), 'vegetables, vegetable, veggies'],
+    ['💧', require('@lobehub/fluent-emoji-3d/assets/1f4a7.webp'), 'water, drink, bottle'],
+    ['🥛', require('@lobehub/fluent-emoji-3d/assets/1f95b.webp'), 'milk'],
+    ['🍳', require('@lobehub/fluent-emoji-3d/assets/1f373.webp'), 'cook, cooking, egg'],
+    ['🍕', require('@lobehub/fluent-emoji-3d/assets/1f355.webp'), 'pizza'],
+    ['🍦', require('@lobehub/fluent-emoji-3d/assets/1f366.webp'), 'ice cream'],
+    ['🍪', require('@lobehub/fluent-emoji-3d/assets/1f36a.webp'), 'biscuit, cookie'],
+    ['🍫', require('@lobehub/fluent-emoji-3d/assets/1f36b.webp'), 'chocolate'],
+    ['🍭', require('@lobehub/fluent-emoji-3d/assets/1f36d.webp'), 'sweets, sweet, candy'],
+    ['🧁', require('@lobehub/fluent-emoji-3d/assets/1f9c1.webp'), 'cupcake, bake, baking'],
+    ['🥞', require('@lobehub/fluent-emoji-3d/assets/1f95e.webp'), 'pancakes, pancake'],
+    ['🍔', require('@lobehub/fluent-emoji-3d/assets/1f354.webp'), 'burger, restaurant, takeaway'],
+    ['🎂', require('@lobehub/fluent-emoji-3d/assets/1f382.webp'), 'cake, birthday'],
+];

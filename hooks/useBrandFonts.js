@@ -1,0 +1,14 @@
+import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
+import { Outfit_500Medium } from '@expo-google-fonts/outfit/500Medium';
+import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
+import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
+import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+
+const FONT_SOURCES = { Outfit_400Regular, Outfit_500Medium, Outfit_600SemiBold, Outfit_700Bold, ...Feather.font };
+
+/** Returns true once loading has ended. After a failure the app renders with the system font. */
+export function useBrandFonts() {
+    const [isLoaded, error] = useFonts(FONT_SOURCES);
+    return isLoaded || error !== null;
+}
