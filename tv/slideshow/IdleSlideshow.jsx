@@ -1,0 +1,3 @@
+export default function IdleSlideshow({ children }) {
+    return children;
+}
