@@ -4,6 +4,7 @@ const IGNORED_DIRECTORIES = ['<rootDir>/server/', '<rootDir>/e2e/', '<rootDir>/b
 function createProject(platform) {
     const preset = require(`jest-expo/${platform}/jest-preset`);
     return {
+        displayName: platform,
         preset: `jest-expo/${platform}`,
         // Files that render nothing do not depend on the platform, so one preset runs them.
         testMatch: [platform === 'ios' ? '<rootDir>/**/*.test.js?(x)' : '<rootDir>/**/*.test.jsx'],

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
+import { clearPhotoCache } from '../services/photoCache';
 import { fetchSnapshot, invalidateVersionedQueries, SNAPSHOT_QUERY_KEY } from '../services/sync/snapshotQuery';
 import { useIsOffline } from './useIsOffline';
 import { useServices } from './useServices';
@@ -36,6 +37,11 @@ export function useSnapshotQuery(isEnabled) {
     useEffect(() => {
         if (hasLostHousehold) session.resetCaches();
     }, [hasLostHousehold, session]);
+
+    const isSubscriptionInactive = Boolean(query.data?.isSubscriptionInactive);
+    useEffect(() => {
+        if (isSubscriptionInactive) clearPhotoCache();
+    }, [isSubscriptionInactive]);
 
     return query;
 }

@@ -1,13 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 
+import { clearPhotoCache } from '../photoCache';
+
 const STORAGE_KEY = 'starnest.token';
 
 /** Holds the bearer token of this phone or TV. Each change of the token erases the cached answers. */
 export function createSession({ secureStorage, queryCache }) {
     const store = createStore(() => ({ token: null }));
 
+    function eraseCaches() {
+        return Promise.all([queryCache.erase(), clearPhotoCache()]);
+    }
+
     async function resetCaches() {
-        await queryCache.erase();
+        await eraseCaches();
         await queryCache.queryClient.refetchQueries({ type: 'active' });
     }
 
@@ -28,7 +34,7 @@ export function createSession({ secureStorage, queryCache }) {
 
         async endSession() {
             store.setState({ token: null });
-            await Promise.all([queryCache.erase(), secureStorage.removeItem(STORAGE_KEY)]);
+            await Promise.all([eraseCaches(), secureStorage.removeItem(STORAGE_KEY)]);
         },
     };
 }
