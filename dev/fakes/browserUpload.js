@@ -1,3 +1,8 @@
+function readHeaders(request) {
+    const lines = request.getAllResponseHeaders().matchAll(/^(.+?): (.*)$/gm);
+    return Object.fromEntries([...lines].map(([, name, value]) => [name, value]));
+}
+
 /** The browser preview's `uploadFile`. XMLHttpRequest is the only browser API that reports upload progress. */
 export async function uploadFileWithXhr({ url, headers, fileUri, fields, onProgress, signal }) {
     const body = new FormData();
@@ -13,7 +18,7 @@ export async function uploadFileWithXhr({ url, headers, fileUri, fields, onProgr
             resolve({
                 status: request.status,
                 body: request.responseText,
-                headers: { 'Content-Type': request.getResponseHeader('Content-Type') },
+                headers: readHeaders(request),
             });
         request.onerror = request.onabort = () => reject(new TypeError(`The upload to ${url} did not complete.`));
         signal.addEventListener('abort', () => request.abort());
