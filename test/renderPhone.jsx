@@ -1,6 +1,7 @@
 import { renderRouter } from 'expo-router/testing-library';
 
 import DataProvider from '../components/DataProvider';
+import { createFakeBilling } from '../dev/fakes/fakeBilling';
 import { startMockServer } from './mockServer';
 import { createTestServices } from './services';
 import { flushRequests } from './timers';
@@ -11,7 +12,7 @@ import { flushRequests } from './timers';
  */
 export async function renderPhone({ path = '/', token, services: overrides, server, ...serverOptions } = {}) {
     const mockServer = server ?? startMockServer(serverOptions);
-    const services = createTestServices({ token, ...overrides });
+    const services = createTestServices({ token, billing: createFakeBilling(), ...overrides });
     const view = renderRouter('./app', {
         initialUrl: path,
         wrapper: ({ children }) => <DataProvider services={services}>{children}</DataProvider>,

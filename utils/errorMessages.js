@@ -20,6 +20,8 @@ const MESSAGE_BY_CODE = {
     invalid_invitation: 'That invitation has expired or was already used. Ask for a new one.',
     household_required: 'Create or join a household first.',
     household_exists: 'You already belong to a household.',
+    already_in_household: 'You’re already part of this household.',
+    household_deletion_unconfirmed: 'Joining would delete your own household. Check the details and try again.',
     invalid_pairing_code: 'That code doesn’t match a TV. Check the code on the screen and try again.',
 
     duplicate_completion: 'That task is already ticked.',

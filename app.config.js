@@ -1,0 +1,6 @@
+module.exports = {
+    name: 'Starnest',
+    slug: 'starnest',
+    scheme: 'starnest',
+    platforms: ['ios', 'android'],
+};

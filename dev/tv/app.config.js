@@ -1,0 +1,3 @@
+const { createDevConfig } = require('../createDevConfig');
+
+module.exports = createDevConfig(require('../../tv/app.config'));

@@ -1,0 +1,22 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+    const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
+        EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+    );
+    const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => fs.existsSync(candidate));
+    if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+    return executablePath;
+}
+
+function getLaunchOptions() {
+    return {
+        executablePath: findChromium(),
+        args: ['--disable-quic', '--disable-background-networking', '--disable-component-update', '--disable-sync'],
+    };
+}
+
+module.exports = { getLaunchOptions };

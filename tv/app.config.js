@@ -1,0 +1,5 @@
+module.exports = {
+    name: 'Starnest',
+    slug: 'starnest-tv',
+    platforms: ['ios', 'android'],
+};
