@@ -1,0 +1,1 @@
+"""Dev settings for weather."""

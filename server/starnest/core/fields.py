@@ -1,0 +1,64 @@
+"""Serializer fields. Forms show their messages to parents, so those are plain sentences."""
+
+import math
+from typing import Any
+
+import emoji
+from rest_framework import serializers
+
+TITLE_MAX_LENGTH = 80
+NOTE_MAX_LENGTH = 200
+EMOJI_MAX_LENGTH = 32
+
+
+class TextField(serializers.CharField):
+    """A trimmed string. CharField's own validators refuse NUL and lone surrogates."""
+
+    default_error_messages = {
+        "invalid": "Enter text.",
+        "required": "Fill this in.",
+        "blank": "Fill this in.",
+        "null": "Fill this in.",
+        "max_length": "Use at most {max_length} characters.",
+        "min_length": "Use at least {min_length} characters.",
+    }
+
+    def to_internal_value(self, data: Any) -> str:
+        if not isinstance(data, str):
+            self.fail("invalid")
+        return super().to_internal_value(data)
+
+
+class EmojiField(TextField):
+    """Exactly one emoji, however many code points it has."""
+
+    default_error_messages = {"invalid": "Choose one emoji."}
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(max_length=EMOJI_MAX_LENGTH, **options)
+
+    def to_internal_value(self, data: Any) -> str:
+        text = super().to_internal_value(data)
+        # Keyboards append a variation selector to some emoji that Unicode lists without one.
+        if not (emoji.is_emoji(text) or emoji.is_emoji(text.removesuffix("\ufe0f"))):
+            self.fail("invalid")
+        return text
+
+
+class ColorField(serializers.RegexField):
+    """A colour as #RRGGBB."""
+
+    default_error_messages = {"invalid": "Choose a colour."}
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(r"^#[0-9A-Fa-f]{6}$", **options)
+
+
+class FiniteFloatField(serializers.FloatField):
+    """Refuses NaN, which passes every min_value and max_value comparison."""
+
+    def to_internal_value(self, data: Any) -> float:
+        value = super().to_internal_value(data)
+        if not math.isfinite(value):
+            self.fail("invalid")
+        return value

@@ -1,0 +1,26 @@
+from datetime import datetime
+from typing import Any
+
+from rest_framework import serializers
+
+from starnest.households.models import Household
+
+
+class SnapshotPartSerializer(serializers.Serializer[Any]):
+    """Declares the keys that get_snapshot_part adds to the snapshot."""
+
+
+def get_snapshot_part(*, household: Household, now: datetime) -> dict[str, Any]:
+    return {}
+
+
+class MemberCountersSerializer(serializers.Serializer[Any]):
+    """Declares the keys that get_member_counters adds to each member of the snapshot."""
+
+
+def get_member_counters(*, household: Household, now: datetime) -> dict[Any, dict[str, Any]]:
+    return {}
+
+
+def get_partial_snapshot_part(*, household: Household, now: datetime) -> dict[str, Any]:
+    return {"completions": []}

@@ -1,0 +1,73 @@
+import pytest
+from rest_framework.test import APIClient
+
+from tests.clock import START_TIME, frozen_clock
+from tests.factories import (
+    AccountFactory,
+    HouseholdFactory,
+    MemberFactory,
+    TvDeviceFactory,
+    create_client,
+)
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    frozen_clock.set(START_TIME)
+    return frozen_clock
+
+
+@pytest.fixture
+def household(db):
+    return HouseholdFactory()
+
+
+@pytest.fixture
+def member(household):
+    return MemberFactory(household=household)
+
+
+@pytest.fixture
+def owner(household):
+    return AccountFactory(household=household)
+
+
+@pytest.fixture
+def co_parent(household):
+    return AccountFactory(household=household, is_owner=False)
+
+
+@pytest.fixture
+def outsider(db):
+    """The owner of another household."""
+    return AccountFactory(household__name="The Neighbours")
+
+
+@pytest.fixture
+def tv(household):
+    return TvDeviceFactory(household=household)
+
+
+@pytest.fixture
+def owner_client(owner):
+    return create_client(owner)
+
+
+@pytest.fixture
+def co_parent_client(co_parent):
+    return create_client(co_parent)
+
+
+@pytest.fixture
+def outsider_client(outsider):
+    return create_client(outsider)
+
+
+@pytest.fixture
+def tv_client(tv):
+    return create_client(tv)
+
+
+@pytest.fixture
+def anonymous_client(db):
+    return APIClient()

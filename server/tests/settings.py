@@ -1,0 +1,10 @@
+from dev.settings import *
+
+CLOCK = "tests.clock.get_frozen_time"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+ADDRESS_RATE_LIMIT_MULTIPLIER = 1
+CELERY_TASK_EAGER_PROPAGATES = True
+STORAGES = {
+    "default": {"BACKEND": "django.core.files.storage.InMemoryStorage"},
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
