@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { applyOpacity, getColorPalette } from '../../utils/color';
+import Icon from '../Icon';
+import ThemedText from './ThemedText';
+import { TONES } from './tones';
+import Touchable from './Touchable';
+
+/** An inline notice. `tone` is info, success, warning or error. */
+export default function Banner({ message, tone = 'info', icon = TONES[tone].icon, actionLabel, onAction, style }) {
+    const { accent, tint } = getColorPalette(TONES[tone].color);
+    return (
+        <View style={[styles.banner, { backgroundColor: tint, borderColor: applyOpacity(accent, 0.35) }, style]}>
+            <Icon name={icon} size={18} color={accent} />
+            <ThemedText role={tone === 'error' ? 'alert' : undefined} aria-live="polite" style={styles.message}>
+                {message}
+            </ThemedText>
+            {Boolean(actionLabel) && (
+                <Touchable onPress={() => onAction()} style={styles.action}>
+                    <ThemedText variant="label" color={accent}>
+                        {actionLabel}
+                    </ThemedText>
+                </Touchable>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    banner: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        paddingHorizontal: SPACING.lg,
+        borderWidth: 1,
+        borderRadius: RADII.card,
+    },
+    message: { flex: 1, paddingVertical: SPACING.md, fontSize: 14, lineHeight: 19 },
+    action: { justifyContent: 'center', minWidth: SIZES.touchTarget, maxWidth: '45%', minHeight: SIZES.touchTarget },
+});

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, SIZES, SPACING } from '../../constants/theme';
+import { navigateBack } from '../../services/navigation';
+import ConnectionNotice from './ConnectionNotice';
+import IconButton from './IconButton';
+import ScreenBackground from './ScreenBackground';
+import ScreenContent from './ScreenContent';
+import ThemedText from './ThemedText';
+
+const NAVIGATION_BUTTONS = { back: { icon: 'chevron-left', label: 'Back' }, close: { icon: 'x', label: 'Close' } };
+
+/**
+ * A screen outside the tabs, with keyboard-aware content. `navigation` is back, close or none. `notice` is pinned
+ * under the bar and `footer` above the keyboard.
+ */
+export default function StackScreen({
+    title,
+    navigation = 'back',
+    onBack = navigateBack,
+    action,
+    notice,
+    footer,
+    ...contentProps
+}) {
+    const { bottom } = useSafeAreaInsets();
+    const navigationButton = NAVIGATION_BUTTONS[navigation];
+    return (
+        <ScreenBackground>
+            <ConnectionNotice />
+            <View style={styles.bar}>
+                <View style={styles.side}>
+                    {navigationButton && <IconButton {...navigationButton} onPress={() => onBack()} />}
+                </View>
+                {Boolean(title) && (
+                    <ThemedText variant="cardTitle" role="heading" align="center" numberOfLines={2}>
+                        {title}
+                    </ThemedText>
+                )}
+                <View style={[styles.side, styles.trailingSide]}>{action}</View>
+            </View>
+            {notice}
+            <ScreenContent bottomPadding={SPACING.xxl + (footer ? 0 : bottom)} {...contentProps} />
+            {footer && (
+                <KeyboardStickyView offset={{ opened: bottom }}>
+                    <View style={[styles.footer, { paddingBottom: bottom + SPACING.lg }]}>{footer}</View>
+                </KeyboardStickyView>
+            )}
+        </ScreenBackground>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.sm,
+        paddingHorizontal: SPACING.screen,
+        paddingVertical: SPACING.md,
+    },
+    // Both sides grow from the width of a Save button, which centers the title.
+    side: { flexGrow: 1, minWidth: 68, minHeight: SIZES.touchTarget, flexDirection: 'row', gap: SPACING.sm },
+    trailingSide: { justifyContent: 'flex-end' },
+    footer: {
+        gap: SPACING.sm,
+        paddingHorizontal: SPACING.screen,
+        paddingTop: SPACING.md,
+        backgroundColor: COLORS.background,
+    },
+});
