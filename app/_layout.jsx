@@ -1,0 +1,2 @@
+export { default as ErrorBoundary } from '../features/shell/CrashScreen';
+export { default } from '../features/shell/PhoneLayout';

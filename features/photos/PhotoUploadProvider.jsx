@@ -1,0 +1,3 @@
+export default function PhotoUploadProvider({ children }) {
+    return children;
+}
