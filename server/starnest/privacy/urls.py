@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from starnest.privacy import views
+
+urlpatterns = [path("account", views.CurrentAccountView.as_view())]
