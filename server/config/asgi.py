@@ -1,15 +1,26 @@
 import gc
 import os
+from importlib import import_module
 
-from channels.routing import ProtocolTypeRouter
+from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
+from django.urls import path, re_path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 django_application = get_asgi_application()
 
 # These modules load models, so Django has to be set up first.
 from starnest.core.body_limit import BodyLimitMiddleware  # noqa: E402
+from starnest.sync.consumer import VersionConsumer, refuse_socket  # noqa: E402
 
-application = ProtocolTypeRouter({"http": BodyLimitMiddleware(django_application)})
+socket_routes = [path("ws", VersionConsumer.as_asgi()), re_path("", refuse_socket)]
 
+application = ProtocolTypeRouter(
+    {"http": BodyLimitMiddleware(django_application), "websocket": URLRouter(socket_routes)}
+)
+
+# Load every view now, then exempt all of it from garbage collection, whose pauses grow with
+# the number of tracked objects.
+import_module(settings.ROOT_URLCONF)
 gc.freeze()

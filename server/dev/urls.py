@@ -4,6 +4,7 @@ from config import urls as production_urls
 
 urlpatterns = [
     *production_urls.urlpatterns,
+    path("dev/", include("dev.routes.controls")),
     path("dev/", include("dev.routes.google")),
     path("dev/", include("dev.routes.outbox")),
     path("dev/", include("dev.routes.subscription")),

@@ -1,5 +1,8 @@
 from dev.settings import *
 
+# Tests that use threads open as many connections as they need.
+del DATABASES["default"]["OPTIONS"]["pool"]
+
 CLOCK = "tests.clock.get_frozen_time"
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 ADDRESS_RATE_LIMIT_MULTIPLIER = 1

@@ -3,6 +3,7 @@
 import environ
 
 from config.settings.base import *
+from config.settings.database import build_database_settings
 from config.settings.environment import BASE_DIR, env
 
 environ.Env.read_env(BASE_DIR.parent / ".env")
@@ -21,7 +22,9 @@ ALLOWED_HOSTS = ["*"]
 PUBLIC_URL = env.str("PUBLIC_URL", default=f"http://localhost:{env.int('PORT', default=8000)}")
 ROOT_URLCONF = "dev.urls"
 
-DATABASES = {"default": env.db("DATABASE_URL", default="postgres:///starnest")}
+DATABASES = {
+    "default": build_database_settings(env.str("DATABASE_URL", default="postgres:///starnest"))
+}
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders"]
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
@@ -39,4 +42,12 @@ CELERY_TASK_ALWAYS_EAGER = True
 SPECTACULAR_SETTINGS = {
     **SPECTACULAR_SETTINGS,
     "PREPROCESSING_HOOKS": ["dev.schema.exclude_dev_routes"],
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django.request": {"level": "ERROR"}},
 }

@@ -5,6 +5,7 @@ from rest_framework.authentication import TokenAuthentication
 from starnest.core.crypto import hash_token
 from starnest.core.errors import NotAuthenticated
 from starnest.devices.models import TV_TOKEN_PREFIX, DeviceStatus, TvDevice
+from starnest.devices.services import record_last_seen
 
 
 class TvTokenAuthentication(TokenAuthentication):
@@ -21,4 +22,5 @@ class TvTokenAuthentication(TokenAuthentication):
             raise NotAuthenticated from None
         if device.status == DeviceStatus.REVOKED:
             raise NotAuthenticated
+        record_last_seen(device=device)
         return device, device

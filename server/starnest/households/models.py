@@ -6,6 +6,7 @@ from django.db import models
 from starnest.core.fields import EMOJI_MAX_LENGTH, NOTE_MAX_LENGTH, TITLE_MAX_LENGTH
 from starnest.core.models import BaseModel
 
+MAX_MEMBERS = 20
 MEMBER_NAME_MAX_LENGTH = 30
 
 

@@ -1,0 +1,136 @@
+"""The /ws socket. It carries version numbers only; clients fetch the data from /sync."""
+
+import asyncio
+import logging
+import time
+from typing import Any
+from uuid import UUID
+
+import orjson
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import OperationalError
+from redis import RedisError
+
+from starnest.accounts.authentication import AccountTokenAuthentication
+from starnest.core.errors import NotAuthenticated
+from starnest.devices.authentication import TvTokenAuthentication
+from starnest.households.errors import HouseholdRequired
+from starnest.households.models import Household
+from starnest.sync.push import REVOKED_MESSAGE, get_group_name
+
+logger = logging.getLogger(__name__)
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+# The channel layer silently drops a group member after 24 hours.
+GROUP_RENEWAL_INTERVAL_SECONDS = 3600
+
+CLOSE_TRY_AGAIN_LATER = 1013
+CLOSE_MALFORMED_MESSAGE = 4400
+CLOSE_NOT_AUTHENTICATED = 4401
+CLOSE_HOUSEHOLD_REQUIRED = 4403
+CLOSE_AUTHENTICATION_TIMEOUT = 4408
+
+
+@database_sync_to_async
+def authenticate_device(token: object) -> tuple[UUID, UUID]:
+    """Return the device id and the household id of `token`."""
+    if not isinstance(token, str):
+        raise NotAuthenticated
+    caller, device = TvTokenAuthentication().authenticate_credentials(
+        token
+    ) or AccountTokenAuthentication().authenticate_credentials(token)
+    if caller.household_id is None:
+        raise HouseholdRequired
+    return device.id, caller.household_id
+
+
+@database_sync_to_async
+def read_version(household_id: UUID) -> int | None:
+    return Household.objects.filter(id=household_id).values_list("version", flat=True).first()
+
+
+async def refuse_socket(scope: Any, receive: Any, send: Any) -> None:
+    await send({"type": "websocket.close"})
+
+
+class VersionConsumer(AsyncWebsocketConsumer):
+    group_name: str | None = None
+    group_joined_at = 0.0
+    is_closed = False
+    timeout_task: asyncio.Task[None] | None = None
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except (RedisError, OperationalError) as error:
+            # Pushes may have been lost, so the client has to reconnect and sync.
+            logger.warning("Closing a socket: %r", error)
+            await self.close_once(CLOSE_TRY_AGAIN_LATER)
+        finally:
+            self.cancel_timeout()
+
+    async def connect(self) -> None:
+        await self.accept()
+        self.timeout_task = asyncio.create_task(self.close_after_timeout())
+
+    async def disconnect(self, code: int) -> None:
+        self.is_closed = True
+        if self.group_name:
+            await self.channel_layer.group_discard(self.group_name, self.channel_name)
+
+    async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        try:
+            message = orjson.loads(text_data or "")
+        except orjson.JSONDecodeError:
+            message = None
+        if not isinstance(message, dict):
+            await self.close_once(CLOSE_MALFORMED_MESSAGE)
+        elif self.group_name is None:
+            await self.subscribe(message.get("token"))
+        elif message.get("type") == "ping":
+            await self.send_message({"type": "pong"})
+            if time.monotonic() - self.group_joined_at >= GROUP_RENEWAL_INTERVAL_SECONDS:
+                await self.join_group(self.group_name)
+
+    async def subscribe(self, token: object) -> None:
+        self.cancel_timeout()
+        try:
+            device_id, household_id = await authenticate_device(token)
+        except NotAuthenticated:
+            await self.close_once(CLOSE_NOT_AUTHENTICATED)
+        except HouseholdRequired:
+            await self.close_once(CLOSE_HOUSEHOLD_REQUIRED)
+        else:
+            await self.join_group(get_group_name(device_id))
+            # Read after joining, so that no write falls between this version and the first push.
+            await self.send_message({"version": await read_version(household_id)})
+
+    async def forward_push(self, event: dict[str, Any]) -> None:
+        if event["message"] == REVOKED_MESSAGE:
+            await self.close_once(CLOSE_NOT_AUTHENTICATED)
+        else:
+            await self.send_message(event["message"])
+
+    async def join_group(self, group_name: str) -> None:
+        await self.channel_layer.group_add(group_name, self.channel_name)
+        self.group_name = group_name
+        self.group_joined_at = time.monotonic()
+
+    async def send_message(self, message: dict[str, Any]) -> None:
+        if not self.is_closed:
+            await self.send(orjson.dumps(message).decode())
+
+    async def close_once(self, code: int) -> None:
+        if not self.is_closed:
+            self.is_closed = True
+            await self.close(code)
+
+    async def close_after_timeout(self) -> None:
+        await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+        await self.close_once(CLOSE_AUTHENTICATION_TIMEOUT)
+
+    def cancel_timeout(self) -> None:
+        if self.timeout_task:
+            self.timeout_task.cancel()
+            self.timeout_task = None
