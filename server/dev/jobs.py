@@ -25,7 +25,7 @@ def run_all_tasks() -> None:
 
 
 async def run_schedule() -> None:
-    """Run on the ASGI loop: pushes have to return to it, as the in-memory layer is not thread-safe."""
+    """Run this on the ASGI loop, because the in-memory channel layer is not thread-safe."""
     run_task_in_thread = database_sync_to_async(run_task, thread_sensitive=False)
     last_run_times = dict.fromkeys(settings.CELERY_BEAT_SCHEDULE, get_system_time())
     while True:

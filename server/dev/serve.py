@@ -32,9 +32,7 @@ def prepare_postgresql(*, should_reset: bool) -> None:
         create_database(should_reset=should_reset)
     except psycopg.Error as error:
         reason = str(error).splitlines()[0]
-        sys.exit(
-            f"Cannot use PostgreSQL; start it, set DATABASE_URL or run `npm run dev:memory`: {reason}"
-        )
+        sys.exit(f"Start PostgreSQL, set DATABASE_URL, or run `npm run dev:memory`: {reason}")
 
 
 def seed_demo() -> None:

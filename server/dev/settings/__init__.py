@@ -36,7 +36,7 @@ CLOCK = "dev.clock.get_dev_time"
 PUSH = "dev.fakes.push.FakePush"
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 REDIS_URL = None
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 
 SPECTACULAR_SETTINGS = {
