@@ -1,5 +1,122 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { mixed, object } from 'yup';
+
+import Button from '../../components/phone/Button';
+import Field from '../../components/phone/Field';
+import FormError from '../../components/phone/FormError';
+import FormField from '../../components/phone/FormField';
+import FormTextField from '../../components/phone/FormTextField';
+import ScreenTitle from '../../components/phone/ScreenTitle';
+import SegmentedControl from '../../components/phone/SegmentedControl';
+import SelectField from '../../components/phone/SelectField';
 import StackScreen from '../../components/phone/StackScreen';
+import { SPACING } from '../../constants/theme';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { nameSchema } from '../../utils/textSchemas';
+import { useSignOut } from '../account/useSignOut';
+import CitySheet from '../settings/CitySheet';
+import { CLOCK_FORMAT_OPTIONS, formatTimeZone, UNIT_OPTIONS } from '../settings/householdForm';
+import TimeZoneSheet from '../settings/TimeZoneSheet';
+import { getDeviceSettings } from './getDeviceSettings';
+import { useCreateHousehold } from './useCreateHousehold';
+
+const householdSchema = object({ name: nameSchema, city: mixed().required('Choose your town or city.') });
 
 export default function CreateHouseholdScreen() {
-    return <StackScreen title="Your household" />;
+    const form = useForm({
+        resolver: yupResolver(householdSchema),
+        defaultValues: { name: '', city: null, ...getDeviceSettings() },
+    });
+    const { control } = form;
+    const { errors, touchedFields, isSubmitting } = form.formState;
+    const [city, timezone] = useWatch({ control, name: ['city', 'timezone'] });
+    const [openSheet, setOpenSheet] = useState(null);
+    const signOut = useSignOut();
+    const handleSubmit = useFormSubmit(form, useCreateHousehold().mutateAsync);
+    const closeSheet = () => setOpenSheet(null);
+
+    function handleSelectCity(selectedCity) {
+        form.setValue('city', selectedCity, { shouldValidate: true });
+        if (!touchedFields.timezone) form.setValue('timezone', selectedCity.timezone, { shouldValidate: true });
+    }
+
+    const footer = (
+        <>
+            <FormError control={control} />
+            <Button label="Create household" isLoading={isSubmitting} onPress={handleSubmit} />
+        </>
+    );
+    const signOutButton = (
+        <Button label="Sign out" variant="text" isCompact isLoading={signOut.isPending} onPress={signOut.mutate} />
+    );
+
+    return (
+        <StackScreen navigation="none" action={signOutButton} footer={footer}>
+            <ScreenTitle eyebrow="Step 1 of 2" title="Your household" />
+            <FormTextField
+                control={control}
+                name="name"
+                label="Household name"
+                icon="home"
+                placeholder="The Parkers"
+                autoCapitalize="words"
+                returnKeyType="next"
+                onSubmitEditing={() => !city && setOpenSheet('city')}
+            />
+            <Field label="Town or city" error={errors.city?.message}>
+                <SelectField
+                    label="Town or city"
+                    icon="map-pin"
+                    text={city && `${city.name}, ${city.country}`}
+                    placeholder="For the weather"
+                    onPress={() => setOpenSheet('city')}
+                />
+            </Field>
+            <Field label="Time zone" error={errors.timezone?.message}>
+                <SelectField
+                    label="Time zone"
+                    icon="globe"
+                    text={formatTimeZone(timezone)}
+                    onPress={() => setOpenSheet('timeZone')}
+                />
+            </Field>
+            <View style={styles.formats}>
+                <FormField
+                    as={SegmentedControl}
+                    control={control}
+                    name="units"
+                    label="Temperature"
+                    options={UNIT_OPTIONS}
+                    style={styles.units}
+                />
+                <FormField
+                    as={SegmentedControl}
+                    control={control}
+                    name="clock_format"
+                    label="Clock"
+                    options={CLOCK_FORMAT_OPTIONS}
+                    style={styles.clock}
+                />
+            </View>
+            <Button label="Join with an invitation" variant="text" onPress={() => router.push('/join')} />
+            {openSheet === 'city' && <CitySheet onSelect={handleSelectCity} onClose={closeSheet} />}
+            {openSheet === 'timeZone' && (
+                <TimeZoneSheet
+                    value={timezone}
+                    onSelect={(zone) => form.setValue('timezone', zone, { shouldTouch: true, shouldValidate: true })}
+                    onClose={closeSheet}
+                />
+            )}
+        </StackScreen>
+    );
 }
+
+const styles = StyleSheet.create({
+    formats: { flexDirection: 'row', gap: SPACING.md },
+    units: { flex: 2 },
+    clock: { flex: 3 },
+});

@@ -1,0 +1,37 @@
+import { useApi } from '../../hooks/useApi';
+import { useHouseholdMutation } from '../../hooks/useHouseholdMutation';
+import { useToast } from '../../hooks/useOverlay';
+
+export function useSaveMember() {
+    const api = useApi();
+    return useHouseholdMutation({
+        mutationFn: ({ id, isNew, values }) =>
+            isNew
+                ? api.POST('/members', { body: { id, ...values } })
+                : api.PATCH('/members/{id}', { params: { path: { id } }, body: values }),
+    });
+}
+
+export function useDeleteMember() {
+    const api = useApi();
+    const { showErrorToast } = useToast();
+    return useHouseholdMutation({
+        mutationFn: (id) => api.DELETE('/members/{id}', { params: { path: { id } } }),
+        onError: showErrorToast,
+    });
+}
+
+export function useReorderMembers() {
+    const api = useApi();
+    const { showErrorToast } = useToast();
+    return useHouseholdMutation({
+        mutationFn: (memberIds) => api.PUT('/members/order', { body: { member_ids: memberIds } }),
+        updateSnapshot: (snapshot, memberIds) => ({
+            ...snapshot,
+            members: [...snapshot.members].sort(
+                (left, right) => memberIds.indexOf(left.id) - memberIds.indexOf(right.id),
+            ),
+        }),
+        onError: showErrorToast,
+    });
+}
