@@ -21,8 +21,8 @@ const MODES = {
 };
 const MODE_OPTIONS = Object.entries(MODES).map(([value, { label }]) => ({ value, label }));
 
-/** Starts a session by password or by an emailed link. Signing in by link ends at `returnPath`. */
-export default function CredentialsForm({ initialMode = 'signIn', returnPath }) {
+/** Starts a session by password or by an emailed link. Signing in by link ends at `returnHref`. */
+export default function CredentialsForm({ initialMode = 'signIn', returnHref }) {
     const [mode, setMode] = useState(initialMode);
     const { label, path, schema } = MODES[mode];
     const form = useForm({ resolver: yupResolver(schema), defaultValues: { email: '', password: '' } });
@@ -40,7 +40,7 @@ export default function CredentialsForm({ initialMode = 'signIn', returnPath }) 
         if (sendLink.isPending || !(await form.trigger('email', { shouldFocus: true }))) return;
         const request = { email: form.getValues('email').trim(), purpose };
         sendLink.mutate(request, {
-            onSuccess: () => openMagicLinkScreen({ ...request, returnPath }),
+            onSuccess: () => openMagicLinkScreen({ ...request, returnHref }),
             onError: (error) => applyServerErrors(error, form),
         });
     }
