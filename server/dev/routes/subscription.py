@@ -1,4 +1,3 @@
-from datetime import timedelta
 from typing import Any
 
 from django.urls import path
@@ -6,12 +5,14 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from starnest.core.clock import get_current_time
+from dev.fakes.store import get_period_end
 from starnest.core.validation import validate_input
 from starnest.households.base_views import ParentView
 from starnest.households.locking import lock_household
 from starnest.households.models import Household
 from starnest.subscriptions.models import ACCESS_STATES, Subscription, SubscriptionState
+from starnest.subscriptions.selectors import get_subscription
+from starnest.subscriptions.services import set_subscription
 
 
 class StateSerializer(serializers.Serializer[Any]):
@@ -19,13 +20,19 @@ class StateSerializer(serializers.Serializer[Any]):
 
 
 def set_subscription_state(*, household: Household, state: str) -> Subscription:
-    duration = timedelta(days=30) if state in ACCESS_STATES else timedelta()
-    expires_at = None if state == SubscriptionState.NONE else get_current_time() + duration
-    with lock_household(household.id):
-        subscription, _ = Subscription.objects.update_or_create(
-            household=household, defaults={"state": state, "expires_at": expires_at}
-        )
-    return subscription
+    expires_at = None if state == SubscriptionState.NONE else get_period_end(state)
+    with lock_household(household.id) as household:
+        if expires_at is None:
+            household.purchases.all().delete()
+        else:
+            household.purchases.update(
+                state=state,
+                period_ends_at=expires_at,
+                expires_at=expires_at,
+                will_renew=state in ACCESS_STATES,
+            )
+        set_subscription(household=household, state=state, expires_at=expires_at)
+    return get_subscription(household)
 
 
 class SubscriptionStateView(ParentView):

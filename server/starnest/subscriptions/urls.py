@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from starnest.subscriptions.views import PurchaseView, SubscriptionView
+
+urlpatterns = [
+    path("subscription", SubscriptionView.as_view()),
+    path("subscription/purchases", PurchaseView.as_view()),
+]
