@@ -4,11 +4,22 @@ from typing import Any
 from rest_framework import serializers
 
 from starnest.households.models import Household
+from starnest.rewards.serializers import RewardSerializer
 
 
 class SnapshotPartSerializer(serializers.Serializer[Any]):
     """Declares the keys that get_snapshot_part adds to the snapshot."""
 
+    rewards = RewardSerializer(many=True)
+
 
 def get_snapshot_part(*, household: Household, now: datetime) -> dict[str, Any]:
-    return {}
+    rewards: dict[Any, dict[str, Any]] = {}
+    # The join yields one row for each goal, and one with no member for a reward without goals.
+    rows: Any = household.rewards.values("id", "title", "icon", "cost", "goals__member_id")
+    for row in rows:
+        member_id = row.pop("goals__member_id")
+        reward = rewards.setdefault(row["id"], {**row, "goal_member_ids": []})
+        if member_id is not None:
+            reward["goal_member_ids"].append(member_id)
+    return {"rewards": list(rewards.values())}

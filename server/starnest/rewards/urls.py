@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from starnest.rewards.views import GoalView, RewardListView, RewardView
+
+urlpatterns = [
+    path("rewards", RewardListView.as_view()),
+    path("rewards/<uuid:id>", RewardView.as_view()),
+    path("members/<uuid:id>/goal", GoalView.as_view()),
+]

@@ -1,26 +1,114 @@
-from datetime import datetime
+"""The routines' share of the snapshot, as `.values()` rows: serializers cost twice as much."""
+
+from datetime import datetime, timedelta
 from typing import Any
 
 from rest_framework import serializers
 
 from starnest.households.models import Household
+from starnest.routines.limits import HISTORY_LENGTH
+from starnest.routines.models import DayRecord, Task
+from starnest.routines.selectors import (
+    DAY_SUMMARY_FIELDS,
+    get_completions,
+    get_excused_periods_since,
+    get_routines,
+)
+from starnest.routines.serializers.completions import CompletionSerializer
+from starnest.routines.serializers.days import DaySummarySerializer, ExcusedPeriodSerializer
+from starnest.routines.serializers.routines import RoutineSerializer, TaskSerializer
+
+Row = dict[str, Any]
+
+RECENT_DAYS_LENGTH = timedelta(days=7)
+COMPLETION_FIELDS = list(CompletionSerializer().fields)
+TASK_FIELDS = list(TaskSerializer().fields)
+ROUTINE_FIELDS = [name for name in RoutineSerializer().fields if name != "tasks"]
+PERIOD_FIELDS = [name for name in ExcusedPeriodSerializer.Meta.fields if name != "member_ids"]
 
 
 class SnapshotPartSerializer(serializers.Serializer[Any]):
     """Declares the keys that get_snapshot_part adds to the snapshot."""
 
+    routines = RoutineSerializer(many=True)
+    completions = CompletionSerializer(many=True)
+    excused_periods = ExcusedPeriodSerializer(many=True)
 
-def get_snapshot_part(*, household: Household, now: datetime) -> dict[str, Any]:
-    return {}
+
+class BrokenStreakSerializer(serializers.Serializer[Any]):
+    local_date = serializers.DateField()
+    streak = serializers.IntegerField()
 
 
 class MemberCountersSerializer(serializers.Serializer[Any]):
     """Declares the keys that get_member_counters adds to each member of the snapshot."""
 
+    recent_days = DaySummarySerializer(many=True)
+    broken_streak = BrokenStreakSerializer(allow_null=True)
 
-def get_member_counters(*, household: Household, now: datetime) -> dict[Any, dict[str, Any]]:
-    return {}
+
+def get_snapshot_part(*, household: Household, now: datetime) -> Row:
+    return {
+        "routines": _get_routine_rows(household),
+        "excused_periods": _get_period_rows(household, now),
+        **get_partial_snapshot_part(household=household, now=now),
+    }
 
 
-def get_partial_snapshot_part(*, household: Household, now: datetime) -> dict[str, Any]:
-    return {"completions": []}
+def get_partial_snapshot_part(*, household: Household, now: datetime) -> Row:
+    yesterday = household.get_local_date(now) - timedelta(days=1)
+    completions = get_completions(household=household).filter(local_date__gte=yesterday)
+    rows: list[Row] = list(completions.order_by("completed_at", "id").values(*COMPLETION_FIELDS))
+    _localize_times(rows, ["completed_at", "undone_at"], household)
+    return {"completions": rows}
+
+
+def get_member_counters(*, household: Household, now: datetime) -> dict[Any, Row]:
+    member_ids = household.members.values_list("id", flat=True)
+    counters: dict[Any, Row] = {
+        member_id: {"recent_days": [], "broken_streak": None} for member_id in member_ids
+    }
+    records = DayRecord.objects.filter(
+        member_id__in=counters, local_date__gt=household.last_closed_date - RECENT_DAYS_LENGTH
+    ).values("member_id", "broken_streak", "is_broken_streak_dismissed", *DAY_SUMMARY_FIELDS)
+    for record in records:
+        member = counters[record["member_id"]]
+        member["recent_days"].append({name: record[name] for name in DAY_SUMMARY_FIELDS})
+        is_unanswered = record["broken_streak"] and not record["is_broken_streak_dismissed"]
+        if is_unanswered and record["local_date"] == household.last_closed_date:
+            member["broken_streak"] = {
+                "local_date": record["local_date"],
+                "streak": record["broken_streak"],
+            }
+    return counters
+
+
+def _get_routine_rows(household: Household) -> list[Row]:
+    routines: dict[Any, Row] = {
+        row["id"]: {**row, "tasks": []}
+        for row in get_routines(household=household).values(*ROUTINE_FIELDS)
+    }
+    for task in Task.objects.filter(routine_id__in=routines).values("routine_id", *TASK_FIELDS):
+        routines[task.pop("routine_id")]["tasks"].append(task)
+    rows = list(routines.values())
+    _localize_times(rows, ["updated_at"], household)
+    return rows
+
+
+def _get_period_rows(household: Household, now: datetime) -> list[Row]:
+    first_date = household.get_local_date(now) - HISTORY_LENGTH
+    periods = get_excused_periods_since(first_date).filter(
+        household=household, members__isnull=False
+    )
+    rows: dict[Any, Row] = {}
+    # The join yields one row for each member of a period.
+    for row in periods.values("members", *PERIOD_FIELDS):
+        member_id = row.pop("members")
+        rows.setdefault(row["id"], {**row, "member_ids": []})["member_ids"].append(member_id)
+    return list(rows.values())
+
+
+def _localize_times(rows: list[Row], names: list[str], household: Household) -> None:
+    zone = household.zone
+    for row in rows:
+        row.update({name: row[name].astimezone(zone) for name in names if row[name]})

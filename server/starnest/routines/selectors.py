@@ -1,0 +1,81 @@
+from collections.abc import Iterable
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+from django.forms import model_to_dict
+from django.shortcuts import get_object_or_404
+
+from starnest.households.models import Household, Member
+from starnest.routines.limits import HISTORY_LENGTH
+from starnest.routines.models import Completion, ExcusedPeriod, LedgerEntry, Routine
+from starnest.routines.streaks import CompletionKey
+
+LEDGER_PAGE_SIZE = 50
+DAY_SUMMARY_FIELDS = ["local_date", "tasks_due", "tasks_done", "complete", "excused"]
+
+
+def get_member(*, household: Household, member_id: UUID) -> Member:
+    return get_object_or_404(Member, household=household, id=member_id)
+
+
+def get_routines(*, household: Household) -> QuerySet[Routine]:
+    return Routine.objects.filter(member__household=household)
+
+
+def get_completions(*, household: Household) -> QuerySet[Completion]:
+    return Completion.objects.filter(member__household=household)
+
+
+def get_ledger_entries(*, household: Household) -> QuerySet[LedgerEntry]:
+    return LedgerEntry.objects.filter(member__household=household)
+
+
+def get_excused_periods_since(first_date: date) -> QuerySet[ExcusedPeriod]:
+    """Return the periods of all households that can cover `first_date` or a later date."""
+    return ExcusedPeriod.objects.filter(Q(last_date__gte=first_date) | Q(repeats_biweekly=True))
+
+
+def get_completion_keys(*, members: Iterable[Member], first_date: date) -> set[CompletionKey]:
+    completions = Completion.objects.filter(
+        member__in=members, local_date__gte=first_date, undone=False
+    )
+    return {
+        (str(task_id), local_date)
+        for task_id, local_date in completions.values_list("task_id", "local_date")
+    }
+
+
+def get_ledger_page(*, member: Member, before: UUID | None = None) -> QuerySet[LedgerEntry]:
+    """Return the newest entries that moved the balance, older than the entry `before`."""
+    entries = member.ledger_entries.exclude(delta=0).order_by("-sequence")
+    if before is not None:
+        cursor = get_object_or_404(member.ledger_entries, id=before)
+        entries = entries.filter(sequence__lt=cursor.sequence)
+    return entries[:LEDGER_PAGE_SIZE]
+
+
+def get_history(*, member: Member, today: date) -> list[dict[str, Any]]:
+    """Return the closed dates of the last 30 days, each with its due tasks and completions."""
+    first_date = today - HISTORY_LENGTH
+    records = member.day_records.filter(local_date__gte=first_date)
+    task_ids = {task_id for record in records for task_id in record.scheduled_task_ids}
+    tasks = {
+        str(task["id"]): task
+        for task in member.tasks.filter(id__in=task_ids).values("id", "title", "icon", "stars")
+    }
+    completions = {
+        (str(completion.task_id), completion.local_date): completion
+        for completion in member.completions.filter(local_date__gte=first_date, undone=False)
+    }
+    return [
+        {
+            **model_to_dict(record, fields=DAY_SUMMARY_FIELDS),
+            "tasks": [
+                {**tasks[task_id], "completion": completions.get((task_id, record.local_date))}
+                for task_id in (record.scheduled_task_ids if record.tasks_due else [])
+            ],
+        }
+        for record in records
+    ]

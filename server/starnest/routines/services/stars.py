@@ -1,0 +1,52 @@
+from uuid import UUID, uuid4
+
+from django.db.models import Max
+
+from starnest.core.validation import find_created_row
+from starnest.households.locking import Change, lock_household, record_change
+from starnest.households.models import Household, Member
+from starnest.routines.errors import InsufficientStars
+from starnest.routines.models import LedgerEntry, LedgerReason
+from starnest.routines.selectors import get_ledger_entries, get_member
+
+
+def append_ledger_entry(
+    *, member: Member, delta: int, reason: LedgerReason, note: str, id: UUID | None = None
+) -> LedgerEntry:
+    """The only way that a balance changes. `member` must be read under the household lock."""
+    last_sequence = member.ledger_entries.aggregate(value=Max("sequence", default=0))["value"]
+    member.star_balance += delta
+    member.save(update_fields=["star_balance"])
+    return member.ledger_entries.create(
+        id=id or uuid4(), sequence=last_sequence + 1, delta=delta, reason=reason, note=note
+    )
+
+
+def redeem_stars(
+    *, household: Household, member_id: UUID, amount: int, note: str = "", id: UUID | None = None
+) -> LedgerEntry:
+    with lock_household(household.id, change=Change.NONE) as household:
+        if stored_entry := find_created_row(get_ledger_entries(household=household), id):
+            return stored_entry
+        member = get_member(household=household, member_id=member_id)
+        if amount > member.star_balance:
+            raise InsufficientStars(f"amount {amount} exceeds star_balance {member.star_balance}.")
+        record_change(household, Change.PARTIAL)
+        return append_ledger_entry(
+            id=id, member=member, delta=-amount, reason=LedgerReason.REDEEM, note=note
+        )
+
+
+def adjust_stars(
+    *, household: Household, member_id: UUID, delta: int, note: str = "", id: UUID | None = None
+) -> LedgerEntry:
+    """Add `delta` stars. A deduction stops at a balance of 0."""
+    with lock_household(household.id, change=Change.NONE) as household:
+        if stored_entry := find_created_row(get_ledger_entries(household=household), id):
+            return stored_entry
+        member = get_member(household=household, member_id=member_id)
+        record_change(household, Change.PARTIAL)
+        applied_delta = max(delta, -member.star_balance)
+        return append_ledger_entry(
+            id=id, member=member, delta=applied_delta, reason=LedgerReason.ADJUST, note=note
+        )
