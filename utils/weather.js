@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../constants/time';
+import { formatElapsedTime } from './formatTime';
 
 // The server refreshes every 30 minutes, so a report this old has missed a refresh.
 const STALE_AGE_MS = HOUR_MS;
@@ -45,7 +46,7 @@ export function describeWeather(weather, { units, nowMs, date }) {
         emoji: EMOJI_BY_ICON[weather.icon] ?? EMOJI_BY_ICON.cloud,
         temperature: formatTemperature(weather.current_temp, units),
         description: weather.description,
-        ageMs,
+        ageLabel: `Updated ${formatElapsedTime(ageMs)}`,
         isStale: ageMs >= STALE_AGE_MS,
         today: days.find((day) => day.date === date),
         days,
