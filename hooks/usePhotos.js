@@ -15,7 +15,7 @@ export function usePhotos() {
     const api = useApi();
     const photosVersion = useSnapshot()?.photos_version;
     const isEnabled = photosVersion !== undefined;
-    const { data, error, refetch } = useQuery({
+    const { data, dataUpdatedAt, error, refetch } = useQuery({
         queryKey: PHOTOS_QUERY_KEY,
         queryFn: async ({ signal }) => ({ photosVersion, photos: (await api.GET('/photos', { signal })).data }),
         enabled: isEnabled,
@@ -29,7 +29,7 @@ export function usePhotos() {
         if (isEnabled && fetchedVersion !== undefined && fetchedVersion !== photosVersion) {
             refetch({ cancelRefetch: false });
         }
-    }, [isEnabled, fetchedVersion, photosVersion, refetch]);
+    }, [isEnabled, fetchedVersion, dataUpdatedAt, photosVersion, refetch]);
 
     return { photos: data?.photos, error, refetch };
 }

@@ -1,3 +1,28 @@
-from django.urls import URLPattern
+from typing import Any
 
-urlpatterns: list[URLPattern] = []
+from django.urls import path
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from dev.fakes.weather import FakeWeatherSource
+from starnest.core.base_views import PublicView
+from starnest.core.validation import validate_input
+
+
+class AvailabilitySerializer(serializers.Serializer[Any]):
+    available = serializers.BooleanField()
+
+
+class WeatherAvailabilityView(PublicView):
+    def get(self, request: Request) -> Response:
+        return Response({"available": FakeWeatherSource.is_available})
+
+    def post(self, request: Request) -> Response:
+        FakeWeatherSource.is_available = validate_input(AvailabilitySerializer, request.data)[
+            "available"
+        ]
+        return self.get(request)
+
+
+urlpatterns = [path("weather", WeatherAvailabilityView.as_view())]

@@ -7,8 +7,9 @@ from starnest.households.models import Household
 
 
 class SnapshotPartSerializer(serializers.Serializer[Any]):
-    """Declares the keys that get_snapshot_part adds to the snapshot."""
+    photos_version = serializers.IntegerField()
+    photo_count = serializers.IntegerField()
 
 
 def get_snapshot_part(*, household: Household, now: datetime) -> dict[str, Any]:
-    return {}
+    return {"photos_version": household.photos_version, "photo_count": household.photos.count()}

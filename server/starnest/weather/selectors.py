@@ -1,0 +1,31 @@
+from collections import defaultdict
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from django.db.models import QuerySet
+
+from starnest.households.models import Household
+from starnest.subscriptions.models import ACCESS_STATES
+from starnest.weather.grid import GridCell, get_grid_cell
+from starnest.weather.models import WeatherCache
+
+REFRESH_INTERVAL = timedelta(minutes=30)
+
+
+def get_fresh_caches(*, now: datetime) -> QuerySet[WeatherCache]:
+    return WeatherCache.objects.filter(fetched_at__gt=now - REFRESH_INTERVAL)
+
+
+def group_stale_households(*, now: datetime) -> list[list[UUID]]:
+    """Return the ids of the subscribed households that need a report, grouped by grid cell."""
+    fresh_keys = dict(get_fresh_caches(now=now).values_list("household_id", "cell_key"))
+    households = Household.objects.filter(
+        subscription__state__in=ACCESS_STATES, subscription__expires_at__gt=now
+    ).only("lat", "lon", "timezone")
+
+    ids_by_cell: dict[GridCell, list[UUID]] = defaultdict(list)
+    for household in households:
+        cell = get_grid_cell(household)
+        if fresh_keys.get(household.id) != cell.key:
+            ids_by_cell[cell].append(household.id)
+    return list(ids_by_cell.values())
