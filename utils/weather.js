@@ -46,7 +46,7 @@ export function describeWeather(weather, { units, nowMs, date }) {
         emoji: EMOJI_BY_ICON[weather.icon] ?? EMOJI_BY_ICON.cloud,
         temperature: formatTemperature(weather.current_temp, units),
         description: weather.description,
-        ageLabel: `Updated ${formatElapsedTime(ageMs)}`,
+        age: formatElapsedTime(ageMs),
         isStale: ageMs >= STALE_AGE_MS,
         today: days.find((day) => day.date === date),
         days,

@@ -78,5 +78,6 @@ export function createUploadQueue(sendPhoto) {
 
         dismissFailed: () => removeUploads(({ status }) => status === 'failed'),
         cancelPending: () => removeUploads(({ status }) => status !== 'failed'),
+        clear: () => removeUploads(() => true),
     };
 }

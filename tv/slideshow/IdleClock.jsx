@@ -12,12 +12,22 @@ export default function IdleClock({ fontSize, color }) {
     const time = useHouseholdTime(({ minuteOfDay }) => formatClockTime(minuteOfDay, clockFormat));
     const [digits, period] = time.split(' ');
     const size = scaleLength(fontSize);
-    const createSizeStyle = (ratio) => ({ fontSize: size * ratio, lineHeight: size, letterSpacing: -0.03 * size * ratio });
+    const createSizeStyle = (ratio) => ({
+        fontSize: size * ratio,
+        lineHeight: size,
+        letterSpacing: -0.03 * size * ratio,
+    });
 
     return (
         <TvText variant="clock" color={color} style={createSizeStyle(1)}>
             {digits}
-            {period && <TvText variant="headline" color={color} style={createSizeStyle(PERIOD_SIZE_RATIO)}>{` ${period}`}</TvText>}
+            {period && (
+                <TvText
+                    variant="headline"
+                    color={color}
+                    style={createSizeStyle(PERIOD_SIZE_RATIO)}
+                >{` ${period}`}</TvText>
+            )}
         </TvText>
     );
 }

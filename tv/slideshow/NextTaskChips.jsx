@@ -28,7 +28,12 @@ export default function NextTaskChips({ style }) {
     return (
         <View style={[styles.list, style]}>
             {getNextTasks(snapshot, date, block).map(({ member, task, progress }) => (
-                <View key={member.id} accessible aria-label={`Next for ${member.name}: ${task.title}`} style={styles.chip}>
+                <View
+                    key={member.id}
+                    accessible
+                    aria-label={`Next for ${member.name}: ${task.title}`}
+                    style={styles.chip}
+                >
                     <MemberAvatar member={member} size={scaleLength(88)} progress={progress} />
                     <Icon name="chevron-right" size={scaleLength(28)} color={COLORS.textSecondary} />
                     <EmojiImage emoji={task.icon} size={scaleLength(64)} />

@@ -9,7 +9,7 @@ export default function WeatherLine() {
     const weather = useWeather();
     if (!weather) return null;
 
-    const footnote = [weather.ageLabel, weather.credit?.text].filter(Boolean).join(' · ');
+    const footnote = [`Updated ${weather.age}`, weather.credit?.text].filter(Boolean).join(' · ');
     return (
         <View accessible style={styles.row}>
             <EmojiImage emoji={weather.emoji} size={scaleLength(56)} />

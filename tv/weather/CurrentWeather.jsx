@@ -25,7 +25,7 @@ export default function CurrentWeather() {
                     </TvText>
                 )}
                 <TvText variant="caption" color={weather.isStale ? COLORS.warning : COLORS.textSecondary}>
-                    {weather.ageLabel}
+                    Updated {weather.age}
                 </TvText>
                 {credit && (
                     <TvText variant="caption" color={COLORS.textSecondary} numberOfLines={1}>

@@ -50,8 +50,7 @@ def process_image(content: bytes) -> ProcessedImage:
         except DECODER_ERRORS as error:
             raise DamagedImage from error
 
-    thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+    thumbnail = _fit_image(image, THUMBNAIL_EDGE_PIXELS)
     return ProcessedImage(_encode_jpeg(image), _encode_jpeg(thumbnail), image.width, image.height)
 
 
@@ -98,9 +97,15 @@ def _reduce_image(image: Image.Image) -> Image.Image:
         image = image.convert("RGBA" if image.mode == "P" else "L")
     elif image.mode == "I;16":
         image = image.point(lambda value: value / 257).convert("L")
-    # With `reducing_gap=1.0` the JPEG decoder scales down as far as the target size allows.
-    image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), Image.Resampling.LANCZOS, reducing_gap=1.0)
-    return image
+    return _fit_image(image, MAX_EDGE_PIXELS)
+
+
+def _fit_image(image: Image.Image, max_edge_pixels: int) -> Image.Image:
+    # Image.thumbnail would round the short edge of a very narrow image down to 0.
+    scale = min(1, max_edge_pixels / max(image.size))
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    image.draft(None, size)  # Makes the JPEG decoder scale down as far as `size` allows.
+    return image.resize(size, Image.Resampling.LANCZOS)
 
 
 def _convert_to_srgb(image: Image.Image) -> Image.Image:

@@ -1,4 +1,5 @@
 import runpy
+from unittest import mock
 from uuid import uuid4
 
 import pytest
@@ -58,7 +59,7 @@ def test_missing_file_is_not_found(owner_client, household):
 
 
 def test_failed_write_leaves_nothing(
-    owner_client, household, monkeypatch, django_capture_on_commit_callbacks
+    owner_client, household, django_capture_on_commit_callbacks
 ):
     save_file = default_storage.save
 
@@ -67,8 +68,7 @@ def test_failed_write_leaves_nothing(
             raise OSError("No space left on device")
         return save_file(key, content)
 
-    monkeypatch.setattr(default_storage, "save", save_all_but_thumbnail)
-    with django_capture_on_commit_callbacks(execute=True):
+    with mock.patch.object(default_storage, "save", save_all_but_thumbnail), django_capture_on_commit_callbacks(execute=True):
         response = upload_photo(owner_client)
 
     assert response.status_code == 503
