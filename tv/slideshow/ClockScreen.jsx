@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import SkyGlow from '../../components/SkyGlow';
 import { useHouseholdTime } from '../../hooks/useHouseholdTime';
 import { formatDate } from '../../utils/formatTime';
-import NextEventLine from '../agenda/NextEventLine';
 import TvText from '../components/TvText';
 import { CANVAS, scaleLength } from '../scale';
 import CurrentWeather from '../weather/CurrentWeather';
@@ -24,7 +23,6 @@ function ClockScreen() {
                     <TvText variant="title">{formatDate(date)}</TvText>
                 </View>
                 <CurrentWeather />
-                <NextEventLine />
                 <NextTaskChips style={styles.chips} />
             </BurnInDrift>
         </View>

@@ -7,7 +7,7 @@ import threading
 from dataclasses import dataclass
 
 import pillow_heif
-from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
 
 from starnest.photos.errors import DamagedImage, ImageTooLarge, UnsupportedImage
 
@@ -21,8 +21,17 @@ JPEG_QUALITY = 85
 MAX_BASELINE_JPEG_MEGAPIXELS = 64
 MAX_OTHER_MEGAPIXELS = 25
 
+BOX_HEADER = struct.Struct(">I4s")
 SRGB_PROFILE = ImageCms.createProfile("sRGB")
-DECODER_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error)
+DECODER_ERRORS = (
+    OSError,
+    ValueError,
+    SyntaxError,
+    EOFError,
+    RuntimeError,
+    IndexError,
+    struct.error,
+)
 
 # Bounds the memory of a process to one decoded image.
 _decoder_lock = threading.Lock()
@@ -59,12 +68,17 @@ def _decode_image(content: bytes) -> Image.Image:
         _check_pixel_count(source)
         if source.format == "HEIF":
             _check_heif_length(content)
-        # Transposing and converting each copy the image, so it is reduced first.
-        image = ImageOps.exif_transpose(_reduce_image(source))
+        # Converting and transposing each copy the image, so it is reduced first.
+        image = _reduce_image(source)
+        orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
 
     image = _convert_to_srgb(image)
     image.info.clear()
-    return image
+    # exif_transpose rewrites the EXIF block and fails on a malformed tag, so it gets only this one.
+    exif = image.getexif()
+    exif.clear()
+    exif[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)
 
 
 def _check_pixel_count(image: Image.Image) -> None:
@@ -78,17 +92,17 @@ def _check_pixel_count(image: Image.Image) -> None:
 
 
 def _check_heif_length(content: bytes) -> None:
-    """Reject a file that ends inside a box: libheif silently fills missing tiles with green."""
+    """Reject a file that ends inside its image data: libheif fills missing tiles with green."""
     offset = 0
-    while offset < len(content):
-        (box_size,) = struct.unpack_from(">I", content, offset)
+    while offset + BOX_HEADER.size <= len(content):
+        box_size, box_type = BOX_HEADER.unpack_from(content, offset)
+        if box_size == 1:  # A 64-bit size follows the header.
+            (box_size,) = struct.unpack_from(">Q", content, offset + BOX_HEADER.size)
         if box_size == 0:  # The box extends to the end of the file.
             return
-        if box_size == 1:  # A 64-bit size follows the box type.
-            (box_size,) = struct.unpack_from(">Q", content, offset + 8)
-        if not 8 <= box_size <= len(content) - offset:
-            raise DamagedImage
         offset += box_size
+        if box_type == b"mdat" and offset > len(content):
+            raise DamagedImage
 
 
 def _reduce_image(image: Image.Image) -> Image.Image:

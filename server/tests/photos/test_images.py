@@ -88,6 +88,15 @@ def test_jpeg_is_stored_upright(store_image, orientation, expected_size, expecte
     assert ExifTags.Base.Orientation not in image.getexif()
 
 
+def test_malformed_exif_tag_does_not_prevent_rotation(store_image):
+    exif = create_exif(6)
+    exif[ExifTags.Base.Make] = "Camera"
+    # Relabels the text of Make (0x010F) as XResolution (0x011A), which must be a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    assert store_image(create_image_bytes(exif=malformed_exif)).size == (300, 400)
+
+
 def test_rotated_heic_is_rotated_once(store_image):
     content = encode_image(create_marked_image((400, 300)), "HEIF", exif=create_exif(6).tobytes())
 

@@ -58,9 +58,7 @@ def test_missing_file_is_not_found(owner_client, household):
     assert owner_client.get(f"/photos/{photo_id}/file").status_code == 404
 
 
-def test_failed_write_leaves_nothing(
-    owner_client, household, django_capture_on_commit_callbacks
-):
+def test_failed_write_leaves_nothing(owner_client, household, django_capture_on_commit_callbacks):
     save_file = default_storage.save
 
     def save_all_but_thumbnail(key, content):
@@ -68,7 +66,10 @@ def test_failed_write_leaves_nothing(
             raise OSError("No space left on device")
         return save_file(key, content)
 
-    with mock.patch.object(default_storage, "save", save_all_but_thumbnail), django_capture_on_commit_callbacks(execute=True):
+    with (
+        mock.patch.object(default_storage, "save", save_all_but_thumbnail),
+        django_capture_on_commit_callbacks(execute=True),
+    ):
         response = upload_photo(owner_client)
 
     assert response.status_code == 503
