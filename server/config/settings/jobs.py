@@ -9,6 +9,11 @@ CELERY_TASK_SOFT_TIME_LIMIT = 270
 CELERY_TASK_TIME_LIMIT = 300
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+# Tasks that wait for Google, a feed or the weather cannot delay the day close or an email.
+CELERY_TASK_ROUTES = {
+    "starnest.calendars.*": {"queue": "providers"},
+    "starnest.weather.*": {"queue": "providers"},
+}
 
 _INTERVALS = {
     "starnest.routines.tasks.close_ended_dates": timedelta(minutes=1),
