@@ -3,6 +3,7 @@ from datetime import timedelta
 from typing import Any, cast
 from uuid import UUID
 
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -41,8 +42,9 @@ class TvDeviceListView(AccountView):
 
     @extend_schema(responses=TvDeviceSerializer(many=True))
     def get(self, request: Request) -> Response:
-        devices = get_caller_household(request).tv_devices.all()
-        return Response(TvDeviceSerializer(devices, many=True).data)
+        household = get_caller_household(request)
+        with timezone.override(household.zone):
+            return Response(TvDeviceSerializer(household.tv_devices.all(), many=True).data)
 
     @extend_schema(request=None, responses={201: TvRegistrationSerializer})
     def post(self, request: Request) -> Response:

@@ -5,6 +5,7 @@ import pytest
 from asgiref.sync import sync_to_async
 from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
+from django.db import connections
 from redis import RedisError
 
 from config.asgi import application
@@ -15,6 +16,12 @@ from tests.factories import AccountFactory, create_client
 pytestmark = pytest.mark.django_db(transaction=True)
 
 TIMEOUT_SECONDS = 10
+
+
+@pytest.fixture(autouse=True)
+async def close_thread_connection():
+    yield
+    await sync_to_async(connections.close_all)()
 
 
 @pytest.fixture
