@@ -19,6 +19,7 @@ module.exports = {
         {
             command: 'poetry -C server run python -m dev.serve --reset --no-demo',
             env: {
+                HOST: '127.0.0.1',
                 PORT: String(API_PORT),
                 DATABASE_URL: getDisposableDatabaseUrl('e2e'),
                 PUBLIC_URL: API_URL,

@@ -13,6 +13,7 @@ const MESSAGE_BY_CODE = {
     not_found: 'That’s no longer there. Someone may have just removed it.',
     validation_failed: 'Some details need another look.',
     payload_too_large: 'That’s too large to send.',
+    conflict: 'That was just changed somewhere else. Please try again.',
     limit_exceeded: 'There’s no room for another one. Remove one first.',
 
     email_taken: 'That email already has an account. Sign in instead.',
