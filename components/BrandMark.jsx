@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { COLORS, GRADIENTS } from '../constants/theme';
 
-const STAR_PATH = 'M50 21l5.6 12.3 13.4 1.5-10 9.1 2.8 13.3L50 50.5l-11.8 6.7L41 43.9l-10-9.1 13.4-1.5z';
+const STAR_PATH = 'M50 18.5l5.6 12.3 13.4 1.5-10 9.1 2.8 13.3L50 48l-11.8 6.7L41 41.4l-10-9.1 13.4-1.5z';
 const NEST_PATH = 'M23 57c3 14 14 21 27 21s24-7 27-21M34 62c4 4.5 9 7 16 7s12-2.5 16-7';
 
 export default function BrandMark({ size }) {

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const COLORS = {
     background: '#09091A',
     surface: '#13132A',
@@ -42,11 +44,14 @@ export const COLOR_PRESETS = [
     { name: 'Yellow', color: '#FFD54F' },
 ];
 
+// Outfit has Latin glyphs only. Phones and TVs fall back to their sans-serif font, and browsers need it named.
+const FONT_FALLBACK = Platform.OS === 'web' ? ', sans-serif' : '';
+
 export const FONTS = {
-    regular: 'Outfit_400Regular',
-    medium: 'Outfit_500Medium',
-    semibold: 'Outfit_600SemiBold',
-    bold: 'Outfit_700Bold',
+    regular: `Outfit_400Regular${FONT_FALLBACK}`,
+    medium: `Outfit_500Medium${FONT_FALLBACK}`,
+    semibold: `Outfit_600SemiBold${FONT_FALLBACK}`,
+    bold: `Outfit_700Bold${FONT_FALLBACK}`,
 };
 
 export const TYPOGRAPHY = {

@@ -1,21 +1,23 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import ColorWheel from 'react-native-wheel-color-picker';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { COLOR_PRESETS, COLORS, RADII, SIZES } from '../../constants/theme';
+import { COLOR_PRESETS, COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { getColorPalette } from '../../utils/color';
 import AccentFill from '../AccentFill';
 import Icon from '../Icon';
 import Choice from './Choice';
-import DraftSheet from './DraftSheet';
+import ColorWheelSheet from './ColorWheelSheet';
 
 const PRESET_COLORS = COLOR_PRESETS.map((preset) => preset.color);
+// Below this window width, one row of swatches would make each narrower than a touch target.
+const MIN_SINGLE_ROW_WIDTH = 384;
 
 /** `color` is undefined for the swatch that opens the wheel, until a custom color is chosen. */
 function Swatch({ label, color, isSelected, onPress }) {
+    const width = useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH ? '25%' : '12.4%';
     const backgroundColor = color && getColorPalette(color).accent;
     return (
-        <Choice label={label} isSelected={isSelected} onPress={onPress} style={styles.target}>
+        <Choice label={label} isSelected={isSelected} onPress={onPress} style={[styles.target, { width }]}>
             <View style={[styles.swatch, { backgroundColor }]}>
                 {!color && <AccentFill colors={PRESET_COLORS} />}
                 {(isSelected || !color) && <Icon name={isSelected ? 'check' : 'plus'} color={COLORS.background} />}
@@ -52,34 +54,15 @@ export default function ColorPicker({ label, value, onChange }) {
                 onPress={() => setIsWheelOpen(true)}
             />
             {isWheelOpen && (
-                <DraftSheet
-                    title="Choose a colour"
-                    value={value}
-                    isScrollable={false}
-                    onConfirm={handleConfirm}
-                    onCancel={() => setIsWheelOpen(false)}
-                >
-                    {(_draft, setDraft) => (
-                        <View testID="color-wheel" style={styles.wheel}>
-                            <ColorWheel
-                                color={value}
-                                onColorChange={setDraft}
-                                thumbSize={36}
-                                noSnap
-                                sliderHidden
-                                swatches={false}
-                            />
-                        </View>
-                    )}
-                </DraftSheet>
+                <ColorWheelSheet value={value} onConfirm={handleConfirm} onCancel={() => setIsWheelOpen(false)} />
             )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', justifyContent: 'space-between' },
-    target: { flex: 1, alignItems: 'center', justifyContent: 'center', height: SIZES.touchTarget },
+    row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
+    target: { alignItems: 'center', justifyContent: 'center', height: SIZES.touchTarget },
     swatch: {
         alignItems: 'center',
         justifyContent: 'center',
@@ -88,5 +71,4 @@ const styles = StyleSheet.create({
         borderRadius: RADII.capsule,
         overflow: 'hidden',
     },
-    wheel: { height: 280 },
 });

@@ -8,7 +8,7 @@ const MAX_TITLE_FONT_SCALE = 1.4;
 const SECONDARY_VARIANTS = new Set(['detail', 'caption', 'section']);
 
 /** `variant` is a key of TYPOGRAPHY. The variants detail, caption and section default to the secondary color. */
-export default function ThemedText({ variant = 'body', color, align, style, ...textProps }) {
+export default function ThemedText({ variant = 'body', color, align = 'left', style, ...textProps }) {
     const defaultColor = SECONDARY_VARIANTS.has(variant) ? COLORS.textSecondary : COLORS.text;
     return (
         <Text

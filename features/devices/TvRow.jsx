@@ -3,30 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/phone/ListRow';
 import ThemedText from '../../components/phone/ThemedText';
-import { COLORS, RADII } from '../../constants/theme';
+import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useHouseholdTime } from '../../hooks/useHouseholdTime';
 import { formatElapsedTime } from '../../utils/formatTime';
 
-function formatTvStatus(device, nowMs) {
-    if (device.is_online) return 'Online';
-    return `Last seen ${formatElapsedTime(nowMs - Date.parse(device.last_seen_at))}`;
-}
-
 export default function TvRow({ device, onPress }) {
-    const status = useHouseholdTime(({ nowMs }) => formatTvStatus(device, nowMs));
+    const elapsedTime = useHouseholdTime(({ nowMs }) => formatElapsedTime(nowMs - Date.parse(device.last_seen_at)));
     const trailing = (
-        <>
+        <View style={styles.status}>
             {device.is_online && <View style={styles.onlineDot} />}
-            <ThemedText variant="detail" align="right" style={styles.status}>
-                {status}
-            </ThemedText>
+            <ThemedText variant="detail">{device.is_online ? 'Online' : 'Offline'}</ThemedText>
             <Icon name="chevron-right" size={18} color={COLORS.textSecondary} />
-        </>
+        </View>
     );
-    return <ListRow icon="tv" title={device.name} trailing={trailing} onPress={onPress} />;
+    const subtitle = device.is_online ? undefined : `Last seen ${elapsedTime}`;
+    return <ListRow icon="tv" title={device.name} subtitle={subtitle} trailing={trailing} onPress={onPress} />;
 }
 
 const styles = StyleSheet.create({
-    onlineDot: { width: 8, height: 8, marginRight: -4, borderRadius: RADII.capsule, backgroundColor: COLORS.success },
-    status: { maxWidth: '42%' },
+    status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    onlineDot: { width: 8, height: 8, borderRadius: RADII.capsule, backgroundColor: COLORS.success },
 });

@@ -1,11 +1,11 @@
 export const UNIT_OPTIONS = [
-    { value: 'metric', label: '°C' },
-    { value: 'imperial', label: '°F' },
+    { value: 'metric', label: '°C', subtitle: 'Celsius' },
+    { value: 'imperial', label: '°F', subtitle: 'Fahrenheit' },
 ];
 
 export const CLOCK_FORMAT_OPTIONS = [
-    { value: 12, label: '12-hour' },
-    { value: 24, label: '24-hour' },
+    { value: 12, label: '12-hour', subtitle: '5:30 pm' },
+    { value: 24, label: '24-hour', subtitle: '17:30' },
 ];
 
 /** Returns the household fields that a result of GET /cities sets. */
