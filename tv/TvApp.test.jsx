@@ -1,0 +1,347 @@
+import { act, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+
+import { MINUTE_MS } from '../constants/time';
+import { buildHousehold, NOW } from '../test/factories';
+import { createErrorReply, createReply } from '../test/mockServer';
+import { renderTv } from '../test/renderTv';
+import { advanceTime, flushRequests } from '../test/timers';
+import {
+    buildFamilySnapshot,
+    getColumn,
+    getFocusedLabel,
+    getTask,
+    mira,
+    pushSnapshot,
+    renderFamilyTv,
+    restartTv,
+    serveCompletions,
+    theo,
+} from '../test/tvHousehold';
+import { pressKey } from '../test/tvRemote';
+
+jest.mock('expo-keep-awake');
+
+const RETRY_DURATION_MS = 6000;
+const COMPLETION_ROUTE = 'POST /tv/completions';
+const answerNever = () => new Promise(() => {});
+
+async function waitForRetry() {
+    await advanceTime(RETRY_DURATION_MS);
+    await flushRequests();
+}
+
+/** Renders a paired TV and waits until its cache is persisted. */
+async function renderCachedTv(snapshotOverrides) {
+    const tv = await renderFamilyTv(snapshotOverrides);
+    await advanceTime(500);
+    return tv;
+}
+
+async function completeTasksOffline(server) {
+    server.setReachable(false);
+    await pressKey('select', 'down', 'select');
+    await flushRequests();
+}
+
+describe('pairing', () => {
+    const createCode = (pairing_code, minutes) => ({
+        pairing_code,
+        code_expires_at: new Date(Date.parse(NOW) + minutes * MINUTE_MS).toISOString(),
+    });
+    const routes = {
+        'POST /tv/devices': { device_token: 'device-token', ...createCode('K7M4QX', 0.5) },
+        'GET /tv/device': { status: 'unpaired' },
+        'POST /tv/device/code': createCode('R2D9WH', 10),
+    };
+    const renderUnpairedTv = (overrides) =>
+        renderTv({ token: null, snapshot: buildFamilySnapshot(), routes: { ...routes, ...overrides } });
+
+    test('a claimed code leads to the dashboard, with the device’s token', async () => {
+        const { server } = await renderUnpairedTv();
+        expect(screen.getByLabelText('Pairing code K 7 M 4 Q X')).toBeOnTheScreen();
+        server.routes['GET /tv/device'] = { status: 'paired' };
+        await advanceTime(2000);
+        await flushRequests();
+        expect(getTask('Brush teeth')).toBeOnTheScreen();
+        expect(server.getRequests('GET /sync')[0].headers.get('Authorization')).toBe('Bearer device-token');
+    });
+
+    test('the code is renewed before it expires', async () => {
+        await renderUnpairedTv();
+        await advanceTime(20_000);
+        expect(screen.getByLabelText('Pairing code R 2 D 9 W H')).toBeOnTheScreen();
+    });
+
+    test('a restart keeps the registration and shows a new code', async () => {
+        const { server } = await restartTv(await renderUnpairedTv());
+        expect(screen.getByLabelText('Pairing code R 2 D 9 W H')).toBeOnTheScreen();
+        expect(server.getRequests('POST /tv/devices')).toHaveLength(1);
+    });
+
+    test('a purged device registers again', async () => {
+        const { server } = await renderUnpairedTv({ 'GET /tv/device': createErrorReply(401, 'not_authenticated') });
+        await advanceTime(2100);
+        expect(server.getRequests('POST /tv/devices')).toHaveLength(2);
+    });
+
+    test('an unreachable server is explained, and a code appears when it returns', async () => {
+        const { server } = await renderUnpairedTv({ 'POST /tv/devices': createReply(502) });
+        expect(screen.getByText(/Can’t reach Starnest/)).toBeOnTheScreen();
+        Object.assign(server.routes, routes);
+        await advanceTime(2100);
+        expect(screen.getByLabelText('Pairing code K 7 M 4 Q X')).toBeOnTheScreen();
+    });
+
+    test('a revoked TV erases its snapshot and queue and returns to pairing', async () => {
+        const { server, services } = await renderCachedTv();
+        await completeTasksOffline(server);
+        Object.assign(server.routes, routes, { 'GET /sync': createErrorReply(401, 'not_authenticated') });
+        server.setReachable(true);
+        await waitForRetry();
+        expect(screen.getByLabelText(/^Pairing code/)).toBeOnTheScreen();
+        const storedValues = [...services.cacheStorage.items.values(), ...services.queueStorage.items.values()];
+        expect(storedValues.join()).not.toContain(mira.id);
+    });
+});
+
+describe('the completion queue', () => {
+    test('offline completions and their badge survive a restart', async () => {
+        const tv = await renderCachedTv();
+        await completeTasksOffline(tv.server);
+        await restartTv(tv);
+        expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+        expect(screen.getByText('Offline')).toBeOnTheScreen();
+        expect(screen.getByText('2 ticks waiting')).toBeOnTheScreen();
+    });
+
+    test('replays each entry once, in order, after reconnecting', async () => {
+        const { server } = await renderFamilyTv();
+        await completeTasksOffline(server);
+        await pressKey('select');
+        server.setReachable(true);
+        await waitForRetry();
+        const posts = server.requests.filter(({ method }) => method === 'POST');
+        expect(posts.map(({ path }) => path)).toEqual([
+            '/tv/completions',
+            '/tv/completions',
+            `/tv/completions/${posts[1].body.id}/undo`,
+        ]);
+        expect(getColumn('Mira').getByLabelText('12 stars saved')).toBeOnTheScreen();
+        expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
+    });
+
+    test('reads format version 1', async () => {
+        const tv = await renderCachedTv();
+        const completion = {
+            id: 'stored-completion',
+            task_id: tv.server.snapshot.routines[0].tasks[0].id,
+            member_id: mira.id,
+            local_date: '2027-01-12',
+            completed_at: NOW,
+        };
+        const stored = { version: 1, state: { entries: [{ type: 'complete', completion }] } };
+        await tv.services.queueStorage.setItem('starnest.completionQueue', JSON.stringify(stored));
+        await restartTv(tv);
+        expect(tv.server.getRequests(COMPLETION_ROUTE).map(({ body }) => body)).toEqual([completion]);
+    });
+
+    test('an unreadable stored queue does not stop the dashboard', async () => {
+        const tv = await renderCachedTv();
+        await tv.services.queueStorage.setItem('starnest.completionQueue', '{"version":');
+        await restartTv(tv);
+        await pressKey('select');
+        expect(getTask('Brush teeth')).toBeChecked();
+    });
+
+    test('an accepted entry stays on screen until the snapshot has its version', async () => {
+        const { server } = await renderFamilyTv();
+        server.routes[COMPLETION_ROUTE] = createReply(201, { version: 3 });
+        await pressKey('select');
+        await pushSnapshot(server, {});
+        expect(getTask('Brush teeth')).toBeChecked();
+        await pushSnapshot(server, {});
+        expect(getTask('Brush teeth')).not.toBeChecked();
+    });
+
+    test('a retry after a lost answer is dropped as a duplicate and counts once', async () => {
+        const { server, services } = await renderFamilyTv();
+        const storeCompletion = server.routes[COMPLETION_ROUTE];
+        server.routes[COMPLETION_ROUTE] = (request) => {
+            storeCompletion(request);
+            serveCompletions(server);
+            throw new TypeError('Network request failed.');
+        };
+        await pressKey('select');
+        await waitForRetry();
+        await waitForRetry();
+        expect(getColumn('Mira').getByLabelText('12 stars saved')).toBeOnTheScreen();
+        expect(JSON.parse(services.queueStorage.items.get('starnest.completionQueue')).state.entries).toEqual([]);
+    });
+
+    test.each([
+        [404, 'not_found'],
+        [422, 'completion_out_of_range'],
+    ])('a %i drops the entry and reopens the task', async (status, code) => {
+        const { server } = await renderFamilyTv();
+        server.routes[COMPLETION_ROUTE] = createErrorReply(status, code);
+        await pressKey('select');
+        await flushRequests();
+        expect(getTask('Brush teeth')).not.toBeChecked();
+    });
+
+    test.each([
+        [403, 'subscription_inactive'],
+        [429, 'rate_limited'],
+        [503, 'service_unavailable'],
+    ])('a %i keeps the entry for a retry', async (status, code) => {
+        const { server } = await renderFamilyTv();
+        server.routes[COMPLETION_ROUTE] = createErrorReply(status, code);
+        await pressKey('select');
+        await flushRequests();
+        expect(screen.getByText('1 tick waiting')).toBeOnTheScreen();
+        serveCompletions(server);
+        await waitForRetry();
+        expect(server.snapshot.completions).toHaveLength(1);
+    });
+});
+
+describe('a cold start', () => {
+    test('shows the cache after 2 s without an answer', async () => {
+        const tv = await renderCachedTv();
+        tv.server.routes['GET /sync'] = answerNever;
+        await restartTv(tv);
+        expect(screen.queryByText('Mira')).not.toBeOnTheScreen();
+        await advanceTime(2000);
+        expect(screen.getByText('Mira')).toBeOnTheScreen();
+    });
+
+    test('keeps waiting for the answer when the cached subscription has expired', async () => {
+        const tv = await renderCachedTv({ subscription: { state: 'active', expires_at: '2027-01-12T07:00:00Z' } });
+        tv.server.routes['GET /sync'] = answerNever;
+        await restartTv(tv);
+        await advanceTime(3000);
+        expect(screen.getByText('Getting today ready…')).toBeOnTheScreen();
+    });
+
+    test.each([
+        ['2027-01-09T08:00:00Z', 'Mira'],
+        ['2027-01-09T07:00:00Z', 'Time to reconnect'],
+    ])('offline, with a subscription that expired at %s, shows "%s"', async (expires_at, text) => {
+        const tv = await renderCachedTv({ subscription: { state: 'active', expires_at } });
+        tv.server.setReachable(false);
+        await restartTv(tv);
+        expect(screen.getByText(text)).toBeOnTheScreen();
+    });
+
+    test('without a cache explains the outage, and recovers by itself', async () => {
+        const { server } = await renderTv({ routes: { 'GET /sync': createReply(502) } });
+        await waitForRetry();
+        expect(screen.getByText('Can’t reach Starnest')).toBeOnTheScreen();
+        server.routes['GET /sync'] = buildFamilySnapshot();
+        await waitForRetry();
+        expect(screen.getByText('Mira')).toBeOnTheScreen();
+    });
+
+    test('celebrates once a best streak that rose while the TV was off', async () => {
+        const firstRun = await renderCachedTv();
+        firstRun.view.unmount();
+        firstRun.server.updateSnapshot({ members: [{ ...mira, best_streak: 6 }, theo] });
+        const secondRun = await renderTv(firstRun);
+        expect(screen.getByText('New best streak, Mira!')).toBeOnTheScreen();
+        await waitForRetry();
+        await restartTv({ ...firstRun, view: secondRun.view });
+        expect(screen.queryByText('New best streak, Mira!')).not.toBeOnTheScreen();
+    });
+});
+
+describe('an inactive subscription', () => {
+    const inactiveReply = createErrorReply(403, 'subscription_inactive');
+
+    test('shows no cached data from a cold start', async () => {
+        const tv = await renderCachedTv();
+        tv.server.routes['GET /sync'] = inactiveReply;
+        await restartTv(tv);
+        expect(screen.getByText('Your stars are safe')).toBeOnTheScreen();
+        expect(screen.queryByText('Mira')).not.toBeOnTheScreen();
+    });
+
+    test('keeps the queue, which is delivered after renewal', async () => {
+        const { server } = await renderFamilyTv();
+        const syncRoute = server.routes['GET /sync'];
+        await completeTasksOffline(server);
+        server.routes['GET /sync'] = inactiveReply;
+        server.setReachable(true);
+        await waitForRetry();
+        expect(screen.getByText('Your stars are safe')).toBeOnTheScreen();
+        server.routes['GET /sync'] = syncRoute;
+        await pushSnapshot(server, {});
+        await flushRequests();
+        expect(server.snapshot.completions).toHaveLength(2);
+    });
+});
+
+describe('an always-on display', () => {
+    async function renderIdleTv() {
+        await renderFamilyTv({ household: buildHousehold({ idle_minutes: 1 }) });
+        await pressKey('down');
+        await advanceTime(MINUTE_MS + 1000);
+    }
+
+    test('keeps the screen awake from the pairing screen on', async () => {
+        useKeepAwake.mockClear();
+        await renderTv({ token: null });
+        expect(useKeepAwake).toHaveBeenCalled();
+    });
+
+    test('the arrow key that ends the slideshow does not move the focus', async () => {
+        await renderIdleTv();
+        await pressKey('right');
+        expect(getFocusedLabel()).toBe('Make bed');
+    });
+
+    test('OK does nothing on the slideshow and for one second after it', async () => {
+        await renderIdleTv();
+        await pressKey('select');
+        expect(getTask('Make bed')).not.toBeChecked();
+        await advanceTime(900);
+        await pressKey('select');
+        expect(getTask('Make bed')).not.toBeChecked();
+        await advanceTime(200);
+        await pressKey('select');
+        expect(getTask('Make bed')).toBeChecked();
+    });
+
+    describe('after a crash', () => {
+        beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+        afterEach(() => console.error.mockRestore());
+
+        test('a render error shows the recovery screen, and the app restarts by itself', async () => {
+            const { server } = await renderFamilyTv();
+            await pushSnapshot(server, { rewards: null });
+            expect(screen.getByText('Back in a moment')).toBeOnTheScreen();
+            server.updateSnapshot({ rewards: [] });
+            await waitForRetry();
+            expect(getTask('Brush teeth')).toBeOnTheScreen();
+        });
+
+        test('an uncaught fatal error restarts the app instead of ending it', async () => {
+            let globalHandler = jest.fn();
+            const errorUtils = {
+                getGlobalHandler: () => globalHandler,
+                setGlobalHandler: (handler) => (globalHandler = handler),
+            };
+            const replacement = jest.replaceProperty(globalThis, 'ErrorUtils', {
+                ...globalThis.ErrorUtils,
+                ...errorUtils,
+            });
+            const { view } = await renderFamilyTv();
+            act(() => globalHandler(new Error('Timer callback failed.'), true));
+            expect(screen.getByText('Back in a moment')).toBeOnTheScreen();
+            await waitForRetry();
+            expect(getTask('Brush teeth')).toBeOnTheScreen();
+            view.unmount();
+            replacement.restore();
+        });
+    });
+});
