@@ -6,9 +6,7 @@ import Icon from '../../components/Icon';
 import { COLORS, MOTION } from '../../constants/theme';
 import { scaleLength } from '../scale';
 import TvText from './TvText';
-import { getVisibleRange, sumSizes } from './visibleRange';
-
-export const HINT_HEIGHT = 40;
+import { getVisibleRange, HINT_HEIGHT, sumSizes } from './visibleRange';
 
 const VERTICAL_AXIS = { offset: 'top', size: 'height', translate: 'translateY', start: 'up', end: 'down' };
 const HORIZONTAL_AXIS = { offset: 'left', size: 'width', translate: 'translateX', start: 'left', end: 'right' };

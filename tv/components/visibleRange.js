@@ -1,3 +1,6 @@
+/** The height of the line that counts a list's hidden items. */
+export const HINT_HEIGHT = 40;
+
 function findLastFittingIndex({ sizes, viewportSize, firstIndex }) {
     let lastIndex = firstIndex;
     let usedSize = sizes[firstIndex];

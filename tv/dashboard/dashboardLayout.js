@@ -1,4 +1,4 @@
-import { HINT_HEIGHT } from '../components/ScrollWindow';
+import { HINT_HEIGHT } from '../components/visibleRange';
 import { CANVAS } from '../scale';
 
 export const COLUMN_GAP = 20;

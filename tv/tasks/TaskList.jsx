@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
-import ScrollWindow, { HINT_HEIGHT } from '../components/ScrollWindow';
+import ScrollWindow from '../components/ScrollWindow';
 import TvMessage from '../components/TvMessage';
-import { sumSizes } from '../components/visibleRange';
+import { HINT_HEIGHT, sumSizes } from '../components/visibleRange';
 import { scaleLength } from '../scale';
 import BlockLabel from './BlockLabel';
 import { countDoneItems, isItemOpen } from './taskItems';
