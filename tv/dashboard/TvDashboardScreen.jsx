@@ -31,8 +31,7 @@ function buildColumn(memberDay, block, isShowingAll) {
 }
 
 /** "Show all" lasts until the block changes, so that the next block starts with its own tasks. */
-function useShowAll(date, block) {
-    const period = `${date} ${block}`;
+function useShowAll(period) {
     const [showAllPeriod, setShowAllPeriod] = useState(null);
     const toggleShowAll = useCallback(
         () => setShowAllPeriod((current) => (current === period ? null : period)),
@@ -43,9 +42,16 @@ function useShowAll(date, block) {
 
 /** The member columns and the agenda. It stays mounted while it is not `isActive`, and so keeps its focus. */
 export default function TvDashboardScreen({ date, block, memberDays, isActive, onOpenMember, onToggleTask }) {
-    const [isShowingAll, toggleShowAll] = useShowAll(date, block);
+    const period = `${date} ${block}`;
+    const [isShowingAll, toggleShowAll] = useShowAll(period);
     const columns = memberDays.map((memberDay) => buildColumn(memberDay, block, isShowingAll));
     const [focus, setFocus] = useFocusGrid({ columns, isEnabled: isActive });
+    // A new block moves the focus to its column's first open task, from an avatar too.
+    const [focusedPeriod, setFocusedPeriod] = useState(period);
+    if (period !== focusedPeriod) {
+        setFocusedPeriod(period);
+        setFocus((previous) => previous && { columnId: previous.columnId, itemId: null });
+    }
     const focusedItemId = isActive ? focus.itemId : null;
 
     const handleOpenMember = useCallback(

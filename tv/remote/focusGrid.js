@@ -2,7 +2,7 @@
  * Focus on a screen of columns under one top control.
  *
  * @typedef {{ id: string, itemIds: string[], openTaskId: string | undefined }} FocusColumn
- * @typedef {{ columnId: string | undefined, itemId: string }} Focus `columnId` is kept while the top control has the
+ * @typedef {{ columnId: string | undefined, itemId: string | null }} Focus `columnId` is kept while the top control has the
  * focus, so that Down returns to it.
  */
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { HOUR_MS } from '../../constants/time';
 import { useHouseholdTime } from '../../hooks/useHouseholdTime';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSnapshot, useSnapshotStatus } from '../../hooks/useSnapshot';
 import { useTimeout } from '../components/useTimeout';
 import TvLoadingScreen from './TvLoadingScreen';
@@ -14,6 +15,7 @@ const OFFLINE_ACCESS_MS = 72 * HOUR_MS;
 export default function SnapshotGate({ children }) {
     const snapshot = useSnapshot();
     const { error, isVerified } = useSnapshotStatus();
+    const isOffline = useIsOffline();
     const [hasSyncTimedOut, setHasSyncTimedOut] = useState(false);
     useTimeout(() => setHasSyncTimedOut(true), SYNC_WAIT_MS);
 
@@ -31,7 +33,7 @@ export default function SnapshotGate({ children }) {
             />
         );
     }
-    if (!snapshot && error) {
+    if (!snapshot && (error || isOffline)) {
         return (
             <TvStatusScreen
                 emoji="📡"
