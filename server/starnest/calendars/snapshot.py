@@ -3,12 +3,34 @@ from typing import Any
 
 from rest_framework import serializers
 
+from starnest.calendars.occurrences import DateWindow
+from starnest.calendars.selectors import list_imported_occurrences, list_local_occurrences
+from starnest.calendars.serializers.events import EventOccurrenceSerializer
 from starnest.households.models import Household
+
+
+class SnapshotCalendarSerializer(serializers.Serializer[Any]):
+    """Has no name: that of a primary Google calendar is an email address, and TVs read this."""
+
+    id = serializers.UUIDField()
+    color = serializers.CharField()
+    member_id = serializers.UUIDField(allow_null=True)
 
 
 class SnapshotPartSerializer(serializers.Serializer[Any]):
     """Declares the keys that get_snapshot_part adds to the snapshot."""
 
+    calendars = SnapshotCalendarSerializer(many=True)
+    events = EventOccurrenceSerializer(many=True)
+
 
 def get_snapshot_part(*, household: Household, now: datetime) -> dict[str, Any]:
-    return {}
+    window = DateWindow.from_today(now=now, timezone=household.timezone)
+    links = household.calendar_links.filter(enabled=True)
+    return {
+        "calendars": list(links.values("id", "color", "member_id")),
+        "events": [
+            *list_local_occurrences(household=household, window=window),
+            *list_imported_occurrences(household=household, window=window),
+        ],
+    }

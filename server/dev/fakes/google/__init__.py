@@ -1,8 +1,3 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
+from dev.fakes.google.server import run_google_fake
 
-
-@contextmanager
-def run_google_fake() -> Iterator[None]:
-    """Serve the Google fake on loopback for as long as the dev server runs."""
-    yield
+__all__ = ["run_google_fake"]

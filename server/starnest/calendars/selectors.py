@@ -1,0 +1,112 @@
+"""Reads occurrences as plain rows, in the shape of EventOccurrenceSerializer."""
+
+from collections.abc import Iterator
+from datetime import date, datetime
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from django.db.models import Q, QuerySet
+
+from starnest.calendars.models import SPAN_FIELDS, Event, ImportedEvent, Repeat, Source
+from starnest.calendars.occurrences import PRIVATE_TITLE, ZONE_MARGIN, DateWindow, build_span
+from starnest.calendars.recurrence import (
+    LONGEST_YEAR,
+    LocalOccurrence,
+    expand_series,
+    find_first_occurrence,
+)
+from starnest.households.models import Household
+
+Row = dict[str, Any]
+
+SERIES_FIELDS = ("timezone", "repeat", "repeat_days", "repeat_until", "excluded_dates")
+LOCAL_FIELDS = ("id", "title", "member_id", *SPAN_FIELDS, *SERIES_FIELDS)
+
+
+def _read_rows(events: QuerySet[Any], fields: tuple[str, ...]) -> list[Row]:
+    return list(events.values(*fields))
+
+
+def _filter_starting_before(window: DateWindow) -> Q:
+    return Q(start__lt=window.end) | Q(start_date__lt=window.end_date)
+
+
+def _filter_ending_after(window: DateWindow) -> Q:
+    # The second condition keeps an event without duration at the window's first instant.
+    return Q(end__gt=window.start) | Q(start=window.start) | Q(end_date__gt=window.start_date)
+
+
+def _localize(boundary: date, zone: ZoneInfo) -> date:
+    return boundary.astimezone(zone) if isinstance(boundary, datetime) else boundary
+
+
+def _build_row(event: Row, zone: ZoneInfo, occurrence: LocalOccurrence | None = None) -> Row:
+    start = occurrence.start if occurrence else event["start"] or event["start_date"]
+    end = occurrence.end if occurrence else event["end"] or event["end_date"]
+    return {
+        "id": event["id"],
+        "source": event.get("calendar_link__source", Source.LOCAL.value),
+        "title": event["title"],
+        "member_id": event.get("member_id"),
+        "calendar_link_ids": [],
+        "occurrence_date": occurrence.occurrence_date if occurrence else None,
+        **build_span(_localize(start, zone), _localize(end, zone)),
+    }
+
+
+def list_local_occurrences(*, household: Household, window: DateWindow) -> Iterator[Row]:
+    # A series can outlast `repeat_until` by the length of one occurrence, which is at most a year.
+    earliest_until = window.start_date - ZONE_MARGIN - LONGEST_YEAR
+    is_running_series = ~Q(repeat=Repeat.NEVER) & ~Q(repeat_until__lt=earliest_until)
+    events = Event.objects.filter(
+        _filter_starting_before(window),
+        _filter_ending_after(window) | is_running_series,
+        household=household,
+    )
+    for event in _read_rows(events, LOCAL_FIELDS):
+        if event["repeat"] == Repeat.NEVER:
+            yield _build_row(event, window.zone)
+            continue
+        for occurrence in expand_series(event, window):
+            yield _build_row(event, window.zone, occurrence)
+
+
+def list_imported_occurrences(*, household: Household, window: DateWindow) -> list[Row]:
+    """Return one row for each invitation, with the id of every calendar that holds it."""
+    events = ImportedEvent.objects.filter(
+        _filter_starting_before(window), _filter_ending_after(window), household=household
+    ).order_by("calendar_link__created_at", "calendar_link_id", "title")
+    fields = ("id", "title", "external_id", "calendar_link_id", "calendar_link__source")
+
+    rows: list[Row] = []
+    row_by_invitation: dict[tuple[Any, ...], Row] = {}
+    for event in _read_rows(events, (*fields, *SPAN_FIELDS)):
+        invitation = (event["external_id"] or event["id"], *map(event.get, SPAN_FIELDS))
+        row = row_by_invitation.get(invitation)
+        if row is None or event["calendar_link_id"] in row["calendar_link_ids"]:
+            row = row_by_invitation[invitation] = _build_row(event, window.zone)
+            rows.append(row)
+        row["calendar_link_ids"].append(event["calendar_link_id"])
+        # A title that one calendar hides stays hidden.
+        if event["title"] == PRIVATE_TITLE:
+            row["title"] = PRIVATE_TITLE
+    return rows
+
+
+def list_later_occurrences(*, household: Household, now: datetime) -> list[Row]:
+    """Return, in order, the next occurrence of each local event that the agenda does not reach."""
+    window = DateWindow.from_today(now=now, timezone=household.timezone)
+    events = Event.objects.filter(
+        ~Q(repeat=Repeat.NEVER) | Q(start__gte=window.end) | Q(start_date__gte=window.end_date),
+        ~Q(repeat_until__lt=window.start_date),
+        household=household,
+    )
+    rows = []
+    for event in _read_rows(events, LOCAL_FIELDS):
+        if event["repeat"] == Repeat.NEVER:
+            rows.append(_build_row(event, window.zone))
+            continue
+        occurrence = find_first_occurrence(event, from_date=window.start_date, zone=window.zone)
+        if occurrence and not window.overlaps(occurrence.start, occurrence.end):
+            rows.append(_build_row(event, window.zone, occurrence))
+    return sorted(rows, key=lambda row: (row["start"] or row["start_date"]).isoformat())

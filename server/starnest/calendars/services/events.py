@@ -1,0 +1,82 @@
+"""Writes to local events. `fields` are the validated data of the event serializers."""
+
+from datetime import date
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from django.forms import model_to_dict
+from django.shortcuts import get_object_or_404
+
+from starnest.calendars.models import MAX_LOCAL_EVENTS, Event, Repeat
+from starnest.calendars.occurrences import ONE_DAY, DateWindow
+from starnest.calendars.recurrence import expand_series
+from starnest.core.errors import NotFound
+from starnest.core.validation import check_row_limit, find_created_row
+from starnest.households.locking import lock_household
+from starnest.households.models import Household
+
+
+def check_member(household: Household, fields: dict[str, Any]) -> None:
+    """Raise a 404 when `fields` name a member outside `household`."""
+    if fields.get("member_id"):
+        get_object_or_404(household.members, pk=fields["member_id"])
+
+
+def _insert_event(household: Household, fields: dict[str, Any]) -> Event:
+    check_member(household, fields)
+    check_row_limit(household.events.all(), limit=MAX_LOCAL_EVENTS, name="local events")
+    return household.events.create(**fields)
+
+
+def create_event(*, household_id: UUID, fields: dict[str, Any]) -> Event:
+    with lock_household(household_id) as household:
+        stored_event = find_created_row(household.events.all(), fields.get("id"))
+        return stored_event or _insert_event(household, fields)
+
+
+def update_event(*, household_id: UUID, event_id: UUID, fields: dict[str, Any]) -> Event:
+    """Occurrences that were deleted or edited separately stay as they are."""
+    with lock_household(household_id) as household:
+        event = get_object_or_404(household.events, pk=event_id)
+        check_member(household, fields)
+        for name in fields.keys() - {"id"}:
+            setattr(event, name, fields[name])
+        if event.repeat != Repeat.NEVER:
+            # A separately edited occurrence that starts to repeat is a series of its own.
+            event.series = None
+        event.save()
+        return event
+
+
+def delete_event(*, household_id: UUID, event_id: UUID) -> None:
+    with lock_household(household_id) as household:
+        get_object_or_404(household.events, pk=event_id).delete()
+
+
+def _exclude_occurrence(series: Event, occurrence_date: date) -> None:
+    window = DateWindow(occurrence_date, occurrence_date + ONE_DAY, ZoneInfo(series.timezone))
+    occurrences = expand_series(model_to_dict(series), window)
+    if series.repeat == Repeat.NEVER or all(
+        occurrence.occurrence_date != occurrence_date for occurrence in occurrences
+    ):
+        raise NotFound(f"The event has no occurrence on {occurrence_date}.")
+    series.excluded_dates.append(occurrence_date.isoformat())
+    series.save(update_fields=["excluded_dates"])
+
+
+def update_occurrence(
+    *, household_id: UUID, event_id: UUID, occurrence_date: date, fields: dict[str, Any]
+) -> Event:
+    """Replace one occurrence of a series by a single event, and return that event."""
+    with lock_household(household_id) as household:
+        if stored_event := find_created_row(household.events.all(), fields.get("id")):
+            return stored_event
+        series = get_object_or_404(household.events, pk=event_id)
+        _exclude_occurrence(series, occurrence_date)
+        return _insert_event(household, fields | {"series": series})
+
+
+def delete_occurrence(*, household_id: UUID, event_id: UUID, occurrence_date: date) -> None:
+    with lock_household(household_id) as household:
+        _exclude_occurrence(get_object_or_404(household.events, pk=event_id), occurrence_date)

@@ -1,0 +1,271 @@
+import uuid
+
+import pytest
+
+from dev.fakes.google.state import Failure
+from starnest.calendars.models import ImportedEvent
+from starnest.calendars.services.sync import get_next_sync_time
+from starnest.calendars.tasks import sync_due_calendars
+from tests.calendars.builders import (
+    GOOGLE_EMAIL,
+    build_google_calendar,
+    build_google_event,
+    connect_google,
+    get_event_values,
+    get_events,
+    get_version,
+    set_timezone,
+)
+
+SHARED_CALENDAR_ID = "family#1@group.example.com"
+
+
+def build_daily_series(time="11:30"):
+    return [build_google_event("Daily", f"2027-01-{day}T{time}:00-05:00") for day in range(11, 16)]
+
+
+def sync_link(client):
+    return client.post("/calendars/sync").json()[0]
+
+
+def update_link(client, **fields):
+    [link] = client.get("/calendars").json()
+    return client.patch(f"/calendars/{link['id']}", fields).json()
+
+
+def test_picking_a_calendar_imports_every_page(link_google, tv_client):
+    link_google(*build_daily_series())
+
+    assert get_event_values(tv_client, "title") == ["Daily"] * 5
+
+
+def test_unpicking_a_calendar_removes_its_events(link_google, owner_client):
+    link_google(build_google_event("Swim"))
+
+    update_link(owner_client, enabled=False)
+
+    assert get_events(owner_client) == []
+
+
+def test_snapshot_has_the_color_and_member_of_a_calendar(link_google, owner_client, member):
+    link_google()
+
+    link = update_link(owner_client, color="#112233", member_id=str(member.id))
+
+    assert owner_client.get("/sync").json()["calendars"] == [
+        {"id": link["id"], "color": "#112233", "member_id": str(member.id)}
+    ]
+
+
+def test_tv_receives_no_email_address(link_google, tv_client):
+    link_google(build_google_event("Swim"))
+
+    assert b"@example.com" not in tv_client.get("/sync").content
+
+
+@pytest.mark.parametrize("timezone", ["America/Los_Angeles", "Pacific/Auckland"])
+def test_all_day_event_keeps_its_date(link_google, owner_client, household, clock, timezone):
+    set_timezone(household, timezone)
+    clock.set("2027-09-01T12:00:00Z")
+    link_google(build_google_event("Holiday", "2027-09-06", "2027-09-07"))
+
+    [event] = get_events(owner_client)
+    assert (event["start_date"], event["end_date"]) == ("2027-09-06", "2027-09-07")
+
+
+def test_holiday_in_progress_keeps_its_span(link_google, owner_client, clock):
+    clock.set("2027-01-14T17:00:00Z")
+    link_google(build_google_event("Ski trip", "2027-01-12", "2027-01-18"))
+
+    [event] = get_events(owner_client)
+    assert (event["start_date"], event["end_date"]) == ("2027-01-12", "2027-01-18")
+
+
+def test_event_from_another_zone_has_the_household_offset(link_google, owner_client, household):
+    set_timezone(household, "America/Chicago")
+    link_google(build_google_event("Call", "2027-01-14T13:30:00-05:00"))
+
+    assert get_event_values(owner_client, "start") == ["2027-01-14T12:30:00-06:00"]
+
+
+def test_cancelled_occurrences_disappear(link_google, owner_client):
+    events = link_google(*build_daily_series())
+    events[1] = {"id": "only-an-id", "status": "cancelled"}
+    del events[3]
+
+    sync_link(owner_client)
+
+    assert [start[8:10] for start in get_event_values(owner_client, "start")] == ["11", "13", "15"]
+
+
+def test_moved_occurrence_shows_once(link_google, owner_client):
+    events = link_google(*build_daily_series()[:2])
+    events[0] = build_daily_series("13:00")[0]
+
+    sync_link(owner_client)
+
+    assert get_event_values(owner_client, "start") == [
+        "2027-01-11T13:00:00-05:00",
+        "2027-01-12T11:30:00-05:00",
+    ]
+
+
+def test_shared_invitation_is_one_row_with_both_calendars(link_google, owner_client):
+    copy = build_google_event("Party", "2027-01-11T14:00:00Z")
+    other_calendar = build_google_calendar(copy, calendar_id=SHARED_CALENDAR_ID)
+    link_google(build_google_event("Party"), other_calendars=[other_calendar])
+
+    [event] = get_events(owner_client)
+    assert len(set(event["calendar_link_ids"])) == 2
+
+
+def test_different_events_at_the_same_hour_stay_apart(link_google, owner_client):
+    piano = build_google_event("Piano")
+    other_calendar = build_google_calendar(piano, calendar_id=SHARED_CALENDAR_ID)
+    link_google(build_google_event("Swim"), other_calendars=[other_calendar])
+
+    assert get_event_values(owner_client, "title") == ["Piano", "Swim"]
+
+
+def test_declined_and_status_entries_are_left_out(link_google, owner_client):
+    link_google(
+        build_google_event("Declined", attendees=[{"self": True, "responseStatus": "declined"}]),
+        build_google_event("Home", eventType="workingLocation"),
+        build_google_event("Focus", eventType="focusTime"),
+        build_google_event("Guest declined", attendees=[{"responseStatus": "declined"}]),
+    )
+
+    assert get_event_values(owner_client, "title") == ["Guest declined"]
+
+
+@pytest.mark.parametrize(
+    ("summary", "expected_title"),
+    [(None, "Untitled event"), ("x" * 300, "x" * 200), ("<b>Tea</b>\n\0😀", "<b>Tea</b> 😀")],
+)
+def test_title_is_one_line_of_plain_text(link_google, owner_client, summary, expected_title):
+    link_google(build_google_event("Event", summary=summary))
+
+    assert get_event_values(owner_client, "title") == [expected_title]
+
+
+class TestPrivateEvents:
+    @pytest.fixture(autouse=True)
+    def link_private_event(self, link_google):
+        link_google(build_google_event("Bike", summary="Buy surprise bike", visibility="private"))
+
+    def test_title_is_not_stored(self):
+        assert ImportedEvent.objects.get().title == "Busy"
+
+    def test_title_shows_when_the_parent_allows_it(self, owner_client):
+        update_link(owner_client, hides_private_titles=False)
+
+        assert get_event_values(owner_client, "title") == ["Buy surprise bike"]
+
+    def test_title_is_hidden_again_while_google_is_down(self, owner_client, tv_client, google):
+        update_link(owner_client, hides_private_titles=False)
+        google.failure = Failure.UNAVAILABLE
+
+        update_link(owner_client, hides_private_titles=True)
+
+        assert b"surprise" not in tv_client.get("/sync").content
+
+
+class TestFailures:
+    def test_unreadable_event_is_skipped(self, link_google, owner_client):
+        events = link_google(*build_daily_series())
+        events.insert(2, build_google_event("Broken", "2027-13-45"))
+
+        assert sync_link(owner_client)["status"] == "ok"
+        assert get_event_values(owner_client, "title") == ["Daily"] * 5
+
+    @pytest.mark.parametrize(
+        ("failure", "expected_status"),
+        [
+            (Failure.INVALID_GRANT, "auth_error"),
+            (Failure.INSUFFICIENT_PERMISSIONS, "auth_error"),
+            (Failure.INVALID_CLIENT, "error"),
+            (Failure.TOKEN_BAD_GATEWAY, "error"),
+            (Failure.TOKEN_NOT_JSON, "error"),
+            (Failure.UNAVAILABLE, "error"),
+            (Failure.SECOND_PAGE_UNAVAILABLE, "error"),
+            (Failure.RATE_LIMITED, "error"),
+            (Failure.NOT_JSON, "error"),
+        ],
+    )
+    def test_failure_sets_the_status_and_keeps_the_events(
+        self, link_google, owner_client, google, failure, expected_status
+    ):
+        link_google(*build_daily_series())
+        google.failure = failure
+
+        assert sync_link(owner_client)["status"] == expected_status
+        assert len(get_events(owner_client)) == 5
+
+    def test_rate_limited_request_is_retried(
+        self, link_google, owner_client, google, settings, monkeypatch
+    ):
+        link_google()
+        settings.GOOGLE_RETRY_COUNT = 1
+        monkeypatch.setattr("googleapiclient.http.random.random", lambda: 0)
+        google.failure = Failure.RATE_LIMITED_ONCE
+
+        assert sync_link(owner_client)["status"] == "ok"
+
+    def test_missing_calendar_fails_only_its_own_link(self, link_google, owner_client, google):
+        link_google(other_calendars=[build_google_calendar(calendar_id=SHARED_CALENDAR_ID)])
+        google.calendars_by_email[GOOGLE_EMAIL].pop()
+
+        links = owner_client.post("/calendars/sync").json()
+
+        assert [link["error_code"] for link in links] == ["", "google_calendar_missing"]
+
+    def test_reconnecting_restores_the_link_without_duplicates(
+        self, link_google, owner_client, google
+    ):
+        link_google(build_google_event("Swim"))
+        google.revoked_emails.add(GOOGLE_EMAIL)
+        sync_link(owner_client)
+
+        connect_google(owner_client)
+
+        assert [link["status"] for link in owner_client.get("/calendars").json()] == ["ok"]
+        assert get_event_values(owner_client, "title") == ["Swim"]
+
+
+class TestSchedule:
+    def test_link_syncs_within_fifteen_minutes(self, link_google, owner_client, clock):
+        link_google().append(build_google_event("Swim"))
+        clock.advance(minutes=15)
+
+        sync_due_calendars()
+
+        assert get_event_values(owner_client, "title") == ["Swim"]
+
+    def test_link_is_not_synced_before_it_is_due(self, link_google, owner_client):
+        link_google().append(build_google_event("Swim"))
+
+        sync_due_calendars()
+
+        assert get_events(owner_client) == []
+
+    def test_household_without_access_is_not_synced(self, link_google, household, clock):
+        link_google().append(build_google_event("Swim"))
+        household.subscription.delete()
+        clock.advance(minutes=15)
+
+        sync_due_calendars()
+
+        assert not ImportedEvent.objects.exists()
+
+    def test_links_are_spread_over_the_interval(self, clock):
+        link_ids = [uuid.UUID(int=index * 60) for index in range(15)]
+
+        assert len({get_next_sync_time(link_id, clock.now).minute for link_id in link_ids}) == 15
+
+    def test_sync_that_changes_nothing_keeps_the_version(self, link_google, owner_client, clock):
+        link_google(*build_daily_series())
+        version = get_version(owner_client)
+        clock.advance(minutes=5)
+
+        assert sync_link(owner_client)["last_sync_at"] == "2027-01-11T08:05:00-05:00"
+        assert get_version(owner_client) == version
