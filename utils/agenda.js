@@ -131,7 +131,7 @@ export function getNextEntry(snapshot, time) {
 /** Returns "8:15 · in 33 min" for the next entry, "Now · 8:15 – 8:45" for one in progress, or its `timeLabel`. */
 export function formatLiveTime(entry) {
     if (entry.countdown) return `${entry.shortTimeLabel} · ${entry.countdown}`;
-    return entry.status === 'current' && !entry.isAllDay ? `Now · ${entry.timeLabel}` : entry.timeLabel;
+    return isHighlighted(entry) ? `Now · ${entry.timeLabel}` : entry.timeLabel;
 }
 
 export function formatMemberNames(entry) {
@@ -140,4 +140,9 @@ export function formatMemberNames(entry) {
 
 export function joinLabels(...labels) {
     return labels.filter(Boolean).join(' · ');
+}
+
+/** Whether `entry` is the next timed one or one in progress. */
+export function isHighlighted(entry) {
+    return entry.countdown !== null || (entry.status === 'current' && !entry.isAllDay);
 }

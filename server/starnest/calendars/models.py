@@ -36,8 +36,8 @@ class GoogleAuthorization(BaseModel):
     """One consent in progress. The callback replaces `state_hash` by `completion_code_hash`."""
 
     account = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+")
-    state_hash = models.CharField(max_length=64, unique=True, null=True)
-    completion_code_hash = models.CharField(max_length=64, unique=True, null=True)
+    state_hash = models.CharField(max_length=64, blank=True, db_index=True)
+    completion_code_hash = models.CharField(max_length=64, blank=True, db_index=True)
     code_verifier_encrypted = CiphertextField()
     code_encrypted = CiphertextField(null=True)
     return_url = models.TextField()

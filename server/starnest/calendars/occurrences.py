@@ -1,4 +1,4 @@
-"""Values shared by every calendar source. The feed child processes import this module, so it needs no Django."""
+"""Values shared by every calendar source. Free of Django, because child processes import it."""
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
@@ -39,7 +39,7 @@ class DateWindow:
         return datetime.combine(self.end_date, time.min, self.zone).astimezone(UTC)
 
     def overlaps(self, start: date, end: date) -> bool:
-        """`start` and the exclusive `end` are both dates or both aware datetimes, and may be equal."""
+        """`start` and the exclusive `end` are two dates or two datetimes, and may be equal."""
         lower, upper = (
             (self.start, self.end)
             if isinstance(start, datetime)
@@ -50,7 +50,7 @@ class DateWindow:
 
 @dataclass(frozen=True)
 class Occurrence:
-    """An imported event. `start` and the exclusive `end` are dates for an all-day event, else UTC datetimes."""
+    """An imported event. `start` and the exclusive `end` are two dates or two UTC datetimes."""
 
     uid: str
     title: str
@@ -60,7 +60,7 @@ class Occurrence:
 
 
 def clean_text(text: str) -> str:
-    """Returns `text` as one line of at most MAX_IMPORTED_TITLE_LENGTH characters, without NUL."""
+    """Return `text` as one line of at most MAX_IMPORTED_TITLE_LENGTH characters, without NUL."""
     return " ".join(text.replace("\0", "").split())[:MAX_IMPORTED_TITLE_LENGTH]
 
 
@@ -72,7 +72,7 @@ def _to_utc(value: date, zone: ZoneInfo) -> datetime:
 def build_occurrence(
     *, uid: str, title: str, start: date, end: date, is_private: bool, zone: ZoneInfo
 ) -> Occurrence:
-    """Normalizes a source's values. A naive datetime is wall-clock time in `zone`."""
+    """Normalize a source's values. A naive datetime is wall-clock time in `zone`."""
     if isinstance(start, datetime) or isinstance(end, datetime):
         start, end = _to_utc(start, zone), _to_utc(end, zone)
         end = max(end, start)

@@ -1,4 +1,4 @@
-"""Expands a local event into its occurrences. A repeat keeps its wall-clock time across a clock change."""
+"""Expands a repeating local event, which keeps its wall-clock time across a clock change."""
 
 from collections.abc import Iterator
 from datetime import UTC, date, datetime, time, timedelta
@@ -16,7 +16,7 @@ LONGEST_YEAR = timedelta(days=366)
 
 
 class Rule(NamedTuple):
-    """A repeat without its start, so that events with the same pattern share one cached expansion."""
+    """A repeat without its start, so that events with one pattern share a cached expansion."""
 
     frequency: Any
     weekdays: tuple[int, ...] | None = None
@@ -25,7 +25,7 @@ class Rule(NamedTuple):
 
 
 class LocalOccurrence(NamedTuple):
-    """`occurrence_date` identifies the occurrence in its series: its first date in the event's own zone."""
+    """`occurrence_date`, the start's date in the event's own zone, identifies it in the series."""
 
     occurrence_date: date
     start: date
@@ -48,7 +48,7 @@ def _build_rule(repeat: str, repeat_days: int, first_date: date) -> Rule:
 
 @lru_cache(maxsize=4096)
 def _list_rule_dates(rule: Rule, first_date: date, last_date: date) -> tuple[date, ...]:
-    # A month that lacks `month_day` takes its last day, so the 31st and 29 February are never skipped.
+    # A month that lacks `month_day` takes its last day instead of being skipped.
     month_days = rule.month_day and range(
         min(rule.month_day, SHORTEST_MONTH_DAY_COUNT), rule.month_day + 1
     )
@@ -75,7 +75,7 @@ def get_wall_clock_duration(event: dict[str, Any], zone: ZoneInfo) -> timedelta:
 
 
 def expand_series(event: dict[str, Any], window: DateWindow) -> Iterator[LocalOccurrence]:
-    """Yields, in order, the occurrences that overlap `window`. `event` is a `.values()` row of a repeating Event."""
+    """Yield, in order, the occurrences that overlap `window`. `event` is a `.values()` row."""
     zone = ZoneInfo(event["timezone"])
     duration = get_wall_clock_duration(event, zone)
     first_start = event["start"] and event["start"].astimezone(zone)

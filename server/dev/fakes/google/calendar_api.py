@@ -57,7 +57,7 @@ def handle_list(request: HttpRequest, calendar_id: str | None = None) -> HttpRes
     if calendar_id is None:
         entries = [{key: item[key] for key in item.keys() - {"events"}} for item in calendars]
         return _build_page(request, "calendar#calendarList", entries)
-    if not REQUIRED_EVENT_PARAMETERS <= request.GET.keys():
+    if not request.GET.keys() >= REQUIRED_EVENT_PARAMETERS:
         return _build_error(400, "required")
     calendar = next((item for item in calendars if item["id"] == calendar_id), None)
     if calendar is None:

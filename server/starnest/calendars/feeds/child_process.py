@@ -1,4 +1,4 @@
-"""The protocol between the server and a feed child process: JSON arguments on stdin, the result on stdout."""
+"""The protocol of a feed child process: JSON arguments on stdin, the result on stdout."""
 
 import json
 import sys
@@ -25,7 +25,7 @@ class FeedRefusedError(Exception):
 
 
 def run_child_process(function: Callable[..., bytes]) -> None:
-    """Calls `function` with the keyword arguments on the first line of stdin, and writes its result to stdout."""
+    """Call `function` with the keyword arguments on stdin's first line, and write its result."""
     if sys.platform == "linux":
         import resource
 

@@ -39,7 +39,7 @@ def _run_module(
     timeout_seconds: float,
     default_error: type[errors.CalendarSourceError],
 ) -> bytes:
-    """Returns the module's stdout. `arguments` travel on stdin, because other users can read a command line."""
+    """Return the module's stdout. `arguments` go on stdin, as a command line is not private."""
     try:
         with _child_process_semaphore:
             result = subprocess.run(

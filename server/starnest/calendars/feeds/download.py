@@ -1,4 +1,4 @@
-"""Downloads a feed. Runs as a child process, whose timeout also bounds slow headers and slow bodies."""
+"""Downloads a feed. Runs as a child process, whose timeout bounds slow headers and bodies."""
 
 from typing import Any
 
@@ -13,11 +13,14 @@ MAX_REDIRECTS = 5
 CHUNK_BYTES = 64 * 1024
 SOCKET_TIMEOUT_SECONDS = (5, 20)
 # Outlook refuses clients whose User-Agent does not look like a browser's.
-USER_AGENT = "Mozilla/5.0 (compatible; Starnest/1.0) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/131.0 Safari/537.36"
+USER_AGENT = (
+    "Mozilla/5.0 (compatible; Starnest/1.0) AppleWebKit/537.36 (KHTML, like Gecko) "
+    "Chrome/131.0 Safari/537.36"
+)
 
 
 def _close_redirect(response: requests.Response, **_: Any) -> None:
-    """Keeps requests from reading a redirect's body, which has no size limit."""
+    """Keep requests from reading a redirect's body, which has no size limit."""
     if response.is_redirect:
         response.close()
 
@@ -34,7 +37,7 @@ def _read_body(response: requests.Response) -> bytes:
 
 
 def download_feed(*, url: str, allow_loopback: bool) -> bytes:
-    """Returns the body at `url`. The address of each redirect is checked too. No error repeats `url`, a secret."""
+    """Return the body at `url`, checking each redirect's address. No error quotes `url`."""
     config = Config(
         ip_filter_enable=True,
         ip_filter_allow_loopback_ips=allow_loopback,

@@ -1,4 +1,7 @@
-"""Expands an iCalendar feed. Runs as a child process: a rule may never end, and icalendar caches zones globally."""
+"""Expands an iCalendar feed.
+
+Runs as a child process: a rule may never end, and icalendar caches time zones globally.
+"""
 
 import logging
 import re
@@ -25,7 +28,7 @@ from starnest.calendars.occurrences import (
 logger = logging.getLogger(__name__)
 
 LINE_FLAGS = re.IGNORECASE | re.MULTILINE
-# An event that lacks its END line stops at the next event, so that it does not take that one with it.
+# An event that lacks its END line stops at the next event, which stays readable.
 EVENT_BLOCK = re.compile(
     rb"^BEGIN:VEVENT\b.*?(?:^END:VEVENT\b|(?=^BEGIN:VEVENT\b|^END:VCALENDAR\b))",
     LINE_FLAGS | re.DOTALL,
@@ -37,7 +40,7 @@ PRIVATE_CLASSES = {"PRIVATE", "CONFIDENTIAL"}
 
 
 def _is_outside_window(block: bytes, window: DateWindow) -> bool:
-    """Recognizes a single event far from `window` without parsing it, which is most of a large feed's cost."""
+    """Recognize a single event far from `window` unparsed: parsing is most of a feed's cost."""
     dates = BOUNDARY_DATE.findall(block)
     if len(dates) < 2 or RECURRENCE_LINE.search(block):
         return False
@@ -57,7 +60,7 @@ def _get_text(component: icalendar.Component, name: str) -> str:
 
 
 def _parse_header(header: bytes, *, has_events: bool) -> icalendar.Calendar:
-    """Parses the feed without its events, which registers its VTIMEZONEs. Some feeds are bare VEVENTs."""
+    """Parse the feed without its events, which registers its VTIMEZONEs. A bare VEVENT is valid."""
     if has_events and not header.strip():
         return icalendar.Calendar()
     try:
@@ -119,7 +122,7 @@ def _expand_series(
 
 
 def _group_series(blocks: list[bytes]) -> list[list[icalendar.Event]]:
-    """Groups each series with its modified instances. An unreadable event is skipped."""
+    """Group each series with its modified instances. An unreadable event is skipped."""
     events_by_uid = defaultdict(list)
     for block_index, block in enumerate(blocks):
         try:
@@ -146,7 +149,7 @@ def _group_series(blocks: list[bytes]) -> list[list[icalendar.Event]]:
 
 
 def parse_feed(body: bytes, window: DateWindow) -> list[Occurrence]:
-    """Returns the occurrences in `body` that overlap `window`. One unreadable event does not fail the feed."""
+    """Return the occurrences in `body` that overlap `window`, skipping unreadable events."""
     icalendar.use_zoneinfo()
     blocks = EVENT_BLOCK.findall(body)
     header = _parse_header(EVENT_BLOCK.sub(b"", body), has_events=bool(blocks))

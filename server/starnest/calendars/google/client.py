@@ -46,7 +46,7 @@ class GoogleCalendar:
 
 
 def _convert_refresh_error(error: RefreshError) -> errors.CalendarSourceError:
-    # `retryable` is False for a 502 and for a wrong client secret too, so only the body identifies a refused grant.
+    # Only the body identifies a refused grant: `retryable` is also False for a 502.
     reason = next(
         (argument.get("error") for argument in error.args if isinstance(argument, dict)), None
     )
@@ -71,7 +71,7 @@ def _convert_http_error(error: HttpError) -> errors.CalendarSourceError:
 
 @contextmanager
 def _open_service(credentials: Credentials) -> Iterator[Any]:
-    """Yields the API client, and converts each of its failures to a CalendarSourceError."""
+    """Yield the API client, and convert each of its failures to a CalendarSourceError."""
     http = AuthorizedHttp(credentials, http=httplib2.Http(timeout=settings.GOOGLE_TIMEOUT_SECONDS))
     options = {"api_endpoint": settings.GOOGLE_CALENDAR_API_URL}
     try:
@@ -89,7 +89,7 @@ def _open_service(credentials: Credentials) -> Iterator[Any]:
 
 
 def _list_items(collection: Any, **parameters: Any) -> Iterator[dict[str, Any]]:
-    """Yields the items of every page. A page may be empty and still have a successor."""
+    """Yield the items of every page. A page may be empty and still have a successor."""
     request = collection.list(maxResults=PAGE_SIZE, **parameters)
     for _ in range(MAX_PAGE_COUNT):
         page = request.execute(num_retries=settings.GOOGLE_RETRY_COUNT)
@@ -103,7 +103,7 @@ def _list_items(collection: Any, **parameters: Any) -> Iterator[dict[str, Any]]:
 
 
 def fetch_calendars(credentials: Credentials) -> list[GoogleCalendar]:
-    """Returns the calendars whose event titles the account can read."""
+    """Return the calendars whose event titles the account can read."""
     with _open_service(credentials) as service:
         return [
             GoogleCalendar(
@@ -151,7 +151,7 @@ def _parse_event(item: dict[str, Any], zone: ZoneInfo) -> Occurrence:
 def fetch_google_occurrences(
     *, credentials: Credentials, calendar_id: str, window: DateWindow
 ) -> list[Occurrence]:
-    """Returns the occurrences that overlap `window`, or raises if any page fails."""
+    """Return the occurrences that overlap `window`, or raise if any page fails."""
     occurrences = []
     with _open_service(credentials) as service:
         items = _list_items(

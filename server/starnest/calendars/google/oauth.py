@@ -60,12 +60,12 @@ def build_credentials(*, refresh_token: str | None, access_token: str | None = N
 
 
 def exchange_code(*, code: str, code_verifier: str, redirect_uri: str) -> Credentials:
-    """Returns credentials with every scope in SCOPES. Their `refresh_token` may be None."""
+    """Return credentials with every scope in SCOPES. Their `refresh_token` may be None."""
     flow = _build_flow(code_verifier=code_verifier, redirect_uri=redirect_uri)
     try:
         token = flow.fetch_token(code=code, timeout=settings.GOOGLE_TIMEOUT_SECONDS)
     except Warning as scope_change:
-        # oauthlib raises the built-in Warning when the granted scopes differ from the requested ones.
+        # oauthlib raises the built-in Warning when the granted scopes differ from SCOPES.
         token = scope_change.token  # type: ignore[attr-defined]
         if not set(SCOPES) <= set(token.scopes):
             raise GoogleScopeMissing from scope_change
@@ -80,7 +80,7 @@ def exchange_code(*, code: str, code_verifier: str, redirect_uri: str) -> Creden
 
 
 def revoke_grant(refresh_token: str) -> None:
-    """Ends every token of the Google account for this client. A token that is already invalid counts as revoked."""
+    """End every token of the Google account. A token that is already invalid counts as revoked."""
     try:
         response = requests.post(
             settings.GOOGLE_REVOKE_URL,

@@ -94,7 +94,7 @@ def receive_callback(*, state: str, code: str | None) -> str:
         return authorization.return_url
 
     completion_code = generate_token()
-    authorization.state_hash = None
+    authorization.state_hash = ""
     authorization.completion_code_hash = hash_token(completion_code)
     authorization.code_encrypted = encrypt_text(code)
     authorization.save()

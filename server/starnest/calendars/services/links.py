@@ -81,18 +81,19 @@ def update_link(*, household_id: UUID, link_id: UUID, fields: dict[str, Any]) ->
         for name in changed_names:
             setattr(link, name, fields[name])
 
+        needs_sync = link.enabled and changed_names & {"enabled", "hides_private_titles"}
         if not link.enabled:
             link.events.all().delete()
             link.status, link.error_code = LinkStatus.OK, ""
             link.last_sync_at = link.next_sync_at = None
-        elif changed_names & {"enabled", "hides_private_titles"}:
+        elif needs_sync:
             if link.hides_private_titles:
                 # The titles must go at once, also when the sync fails.
                 link.events.filter(is_private=True).update(title=PRIVATE_TITLE)
             link.next_sync_at = get_next_sync_time(link.id, get_current_time())
-            queue_task_on_commit("starnest.calendars.tasks.sync_calendar", str(link.id))
         link.save()
-    link.refresh_from_db()
+    if needs_sync:
+        queue_task_on_commit("starnest.calendars.tasks.sync_calendar", str(link.id))
     return link
 
 
