@@ -1,4 +1,11 @@
-const TRANSFORMED_PACKAGES = ['(jest-)?react-native', '@react-native', 'expo', '@expo', 'standard-navigation'];
+const TRANSFORMED_PACKAGES = [
+    '(jest-)?react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    '@lobehub',
+    'standard-navigation',
+];
 const IGNORED_DIRECTORIES = ['<rootDir>/server/', '<rootDir>/e2e/', '<rootDir>/bench/'];
 
 function createProject(platform) {

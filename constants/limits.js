@@ -12,8 +12,12 @@ export const MAX_CALENDARS = 30;
 export const MAX_ROUTINES_PER_MEMBER = 30;
 export const MAX_TASKS_PER_ROUTINE = 30;
 export const MAX_TASK_STARS = 5;
+export const MAX_STAR_AMOUNT = 10_000;
+export const MAX_REWARDS = 50;
+export const MAX_EXCUSED_PERIODS = 200;
 export const MAX_PHOTOS = 500;
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_EDGE_PX = 1920;
 
+export const HISTORY_DAY_COUNT = 30;
 export const UNDO_WINDOW_MS = 10 * 60 * 1000;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { openNativeAuthSession } from './nativeAuthSession';
 import NativeDatePicker from './NativeDatePicker';
 import { uploadFile } from './nativeUpload';
 import { secureStorage } from './session/secureStorage';
@@ -10,6 +11,7 @@ export const nativePhoneServices = {
     secureStorage,
     cacheStorage: AsyncStorage,
     DatePicker: NativeDatePicker,
+    openAuthSession: openNativeAuthSession,
     uploadFile,
     shareRemoteFile,
 };

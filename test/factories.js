@@ -101,6 +101,7 @@ export function buildSnapshot(overrides) {
         completions: [],
         excused_periods: [],
         rewards: [],
+        calendars: [],
         events: [],
         weather: null,
         photos_version: 0,

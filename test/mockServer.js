@@ -42,6 +42,9 @@ export function startMockServer({ snapshot = buildSnapshot(), account = buildAcc
         routes: {
             'GET /account': () => server.account,
             'GET /tv/devices': [],
+            'GET /calendars': [],
+            'GET /calendars/google': { is_available: true, accounts: [] },
+            'GET /events/later': [],
             'GET /sync': ({ query }) =>
                 query.since === String(server.snapshot.version) ? createReply(204) : server.snapshot,
             ...routes,

@@ -49,6 +49,8 @@ const MESSAGE_BY_CODE = {
     feed_too_complex: 'That calendar has too many events or repeats to add.',
     duplicate_calendar: 'That calendar is already added.',
     google_unavailable: 'Google isn’t answering. Please try again in a moment.',
+    google_grant_refused: 'Google needs you to sign in again.',
+    google_calendar_missing: 'That calendar was deleted or is no longer shared with you.',
     google_consent_invalid: 'The Google sign-in didn’t finish. Please connect again.',
     google_scope_missing: 'Starnest needs both calendar boxes ticked on Google’s page. Please connect again.',
 };

@@ -56,6 +56,21 @@ export const DEV_ACTION_GROUPS = [
         ],
     },
     {
+        title: 'Google',
+        actions: [
+            createPostAction('Refuse grants', '/dev/google', { failure: 'invalid_grant' }),
+            createPostAction('Go down', '/dev/google', { failure: 'unavailable' }),
+            createPostAction('Recover', '/dev/google', { failure: null }),
+        ],
+    },
+    {
+        title: 'Push',
+        actions: [
+            createPostAction('Drop', '/dev/push', { available: false }),
+            createPostAction('Deliver', '/dev/push', { available: true }),
+        ],
+    },
+    {
         title: 'Server',
         actions: [createPostAction('Run jobs', '/dev/jobs/run'), { label: 'Latest email', run: readLatestEmail }],
     },

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import PhoneApp from '../../features/shell/PhoneApp';
 import { nativePhoneServices } from '../../services/phoneServices';
 import { getDevApiUrl } from '../apiUrl';
+import { openBrowserAuthSession } from '../fakes/browserAuthSession';
 import BrowserDatePicker from '../fakes/BrowserDatePicker';
 import { uploadFileWithXhr } from '../fakes/browserUpload';
 import { downloadFileInBrowser } from '../fakes/downloadFileInBrowser';
@@ -15,6 +16,7 @@ import DevPanel from '../panel/DevPanel';
 const browserServices = {
     secureStorage: AsyncStorage,
     DatePicker: BrowserDatePicker,
+    openAuthSession: openBrowserAuthSession,
     uploadFile: uploadFileWithXhr,
     shareRemoteFile: downloadFileInBrowser,
 };

@@ -4,7 +4,15 @@ export const SNAPSHOT_QUERY_KEY = ['snapshot'];
 const INACTIVE_SUBSCRIPTION_MARKER = { isSubscriptionInactive: true };
 
 // Without a subscription, a phone's snapshot omits these.
-const EMPTY_PARTS = { routines: [], completions: [], excused_periods: [], rewards: [], events: [], weather: null };
+const EMPTY_PARTS = {
+    routines: [],
+    completions: [],
+    excused_periods: [],
+    rewards: [],
+    calendars: [],
+    events: [],
+    weather: null,
+};
 
 function applyAnswer(snapshot, answer) {
     if (!answer) return snapshot;
