@@ -3,7 +3,7 @@ import { useHouseholdMutation } from '../../hooks/useHouseholdMutation';
 import { useToast } from '../../hooks/useOverlay';
 
 function getRoutineParams(routineId) {
-    return { path: { routine_id: routineId } };
+    return { path: { id: routineId } };
 }
 
 /** Creates an array of routines: all of them or none. */
@@ -17,7 +17,7 @@ export function useReplaceRoutine() {
     const api = useApi();
     return useHouseholdMutation({
         async mutationFn({ id, ...body }) {
-            return (await api.PUT('/routines/{routine_id}', { params: getRoutineParams(id), body })).data;
+            return (await api.PUT('/routines/{id}', { params: getRoutineParams(id), body })).data;
         },
     });
 }
@@ -28,7 +28,7 @@ export function useSetRoutineActive() {
     return useHouseholdMutation({
         scope: { id: 'routine-active' },
         mutationFn: ({ id, active }) =>
-            api.PATCH('/routines/{routine_id}', { params: getRoutineParams(id), body: { active } }),
+            api.PATCH('/routines/{id}', { params: getRoutineParams(id), body: { active } }),
         updateSnapshot: (snapshot, { id, active }) => ({
             ...snapshot,
             routines: snapshot.routines.map((routine) => (routine.id === id ? { ...routine, active } : routine)),
@@ -41,7 +41,7 @@ export function useDeleteRoutine() {
     const api = useApi();
     const { showErrorToast } = useToast();
     return useHouseholdMutation({
-        mutationFn: (routineId) => api.DELETE('/routines/{routine_id}', { params: getRoutineParams(routineId) }),
+        mutationFn: (routineId) => api.DELETE('/routines/{id}', { params: getRoutineParams(routineId) }),
         onError: showErrorToast,
     });
 }

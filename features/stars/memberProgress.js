@@ -1,6 +1,6 @@
 import { toLocalTime } from '../../utils/localTime';
 import { formatClockTime, formatDate } from '../../utils/formatTime';
-import { findActiveCompletion, getDueTasks, isExcused } from '../../utils/schedule';
+import { getDueTasks, isExcused } from '../../utils/schedule';
 
 const LABEL_BY_SOURCE = { tv: ' on the TV', phone: ' on a phone' };
 
@@ -8,23 +8,23 @@ export function isTaskDone(task) {
     return Boolean(task.completion) && !task.completion.undone;
 }
 
-function findLastUndoneCompletion(completions, taskId) {
-    return completions
-        .filter((completion) => completion.task_id === taskId)
-        .sort((first, second) => Date.parse(second.undone_at) - Date.parse(first.undone_at))[0];
+/** Maps each task id to its active completion, or else to the one that was undone last. */
+function indexLatestCompletions(completions) {
+    const undoneCompletions = completions
+        .filter((completion) => completion.undone)
+        .sort((first, second) => Date.parse(first.undone_at) - Date.parse(second.undone_at));
+    const activeCompletions = completions.filter((completion) => !completion.undone);
+    return new Map([...undoneCompletions, ...activeCompletions].map((completion) => [completion.task_id, completion]));
 }
 
-/**
- * Returns a member's due tasks on `date` with their counts. A task's `completion` is the active one, else the one
- * that was undone last, else undefined.
- */
+/** Returns a member's due tasks on `date`, each with its latest `completion`, and their counts. */
 export function getMemberProgress(snapshot, memberId, date) {
-    const completions = snapshot.completions.filter(
-        (completion) => completion.member_id === memberId && completion.local_date === date,
+    const completionByTaskId = indexLatestCompletions(
+        snapshot.completions.filter(({ member_id, local_date }) => member_id === memberId && local_date === date),
     );
     const tasks = getDueTasks(snapshot, memberId, date).map((task) => ({
         ...task,
-        completion: findActiveCompletion(completions, task.id, date) ?? findLastUndoneCompletion(completions, task.id),
+        completion: completionByTaskId.get(task.id),
     }));
     const doneCount = tasks.filter(isTaskDone).length;
     return {

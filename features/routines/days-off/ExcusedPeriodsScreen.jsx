@@ -15,6 +15,7 @@ import { formatDate } from '../../../utils/formatTime';
 import { filterMembersById } from '../memberSelection';
 import NoMembersState from '../NoMembersState';
 import { formatMemberNames } from '../routineLabels';
+import { hasPeriodEnded } from './excusedPeriodForm';
 import ExcusedPeriodSheet from './ExcusedPeriodSheet';
 import { useDeleteExcusedPeriod } from './useExcusedPeriodMutations';
 
@@ -92,7 +93,7 @@ export default function ExcusedPeriodsScreen() {
             );
         }
         const periods = [...excused_periods].sort((first, second) => first.first_date.localeCompare(second.first_date));
-        const hasEnded = (period) => !period.repeats_biweekly && period.last_date < today;
+        const hasEnded = (period) => hasPeriodEnded(period, today);
         return (
             <>
                 <PeriodGroup title="Planned" periods={periods.filter((period) => !hasEnded(period))} members={members} />

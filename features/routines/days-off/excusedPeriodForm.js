@@ -30,3 +30,7 @@ export const excusedPeriodSchema = object({
         ),
     note: noteSchema,
 });
+
+export function hasPeriodEnded(period, today) {
+    return !period.repeats_biweekly && period.last_date < today;
+}

@@ -18,7 +18,7 @@ export function useDeleteExcusedPeriod() {
     const { showErrorToast } = useToast();
     return useHouseholdMutation({
         mutationFn: (periodId) =>
-            api.DELETE('/excused-periods/{period_id}', { params: { path: { period_id: periodId } } }),
+            api.DELETE('/excused-periods/{id}', { params: { path: { id: periodId } } }),
         updateSnapshot: (snapshot, periodId) => ({
             ...snapshot,
             excused_periods: snapshot.excused_periods.filter((period) => period.id !== periodId),

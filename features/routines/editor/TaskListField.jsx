@@ -7,12 +7,12 @@ import Field from '../../../components/phone/Field';
 import ListGroup from '../../../components/phone/ListGroup';
 import ListRow from '../../../components/phone/ListRow';
 import SortableList from '../../../components/phone/SortableList';
-import StatPill from '../../../components/phone/StatPill';
 import ThemedText from '../../../components/phone/ThemedText';
 import Touchable from '../../../components/phone/Touchable';
 import { MAX_TASKS_PER_ROUTINE } from '../../../constants/limits';
 import { COLORS, SPACING } from '../../../constants/theme';
 import { formatCount } from '../../../utils/formatCount';
+import StarPill from '../../stars/StarPill';
 import TaskSheet from './TaskSheet';
 
 function TaskRow({ task, handle, today, onPress }) {
@@ -26,7 +26,7 @@ function TaskRow({ task, handle, today, onPress }) {
                     <ThemedText>{task.title}</ThemedText>
                     {task.starts_on > today && <ThemedText variant="caption">From tomorrow</ThemedText>}
                 </View>
-                <StatPill emoji="⭐" value={task.stars} label={starsLabel} />
+                <StarPill starCount={task.stars} />
             </Touchable>
         </View>
     );

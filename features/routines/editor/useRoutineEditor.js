@@ -24,10 +24,9 @@ export function useRoutineEditor(initialRoutine, today) {
     const replaceRoutine = useReplaceRoutine();
     const [partnerRoutineId] = useState(generateId);
     const [hasConflict, setHasConflict] = useState(false);
-    // The stored version that the next save replaces.
-    const baseRef = useRef({ id: initialRoutine.id, updatedAt: initialRoutine.updated_at });
-    const findRoutine = (routineId) => snapshot.routines.find(({ id }) => id === routineId);
-    const storedRoutine = findRoutine(initialRoutine.id);
+    // The `updated_at` of the stored version that the next save replaces.
+    const updatedAtRef = useRef(initialRoutine.updated_at);
+    const storedRoutine = snapshot.routines.find(({ id }) => id === initialRoutine.id);
 
     const form = useForm({
         resolver: yupResolver(routineSchema),
@@ -38,24 +37,24 @@ export function useRoutineEditor(initialRoutine, today) {
 
     async function saveRoutines([routine, ...partnerRoutines]) {
         // A new routine is in the snapshot if an earlier attempt was stored but its answer was lost.
-        const updatedAt = baseRef.current.updatedAt ?? findRoutine(routine.id)?.updated_at;
+        const updatedAt = updatedAtRef.current ?? storedRoutine?.updated_at;
         if (!updatedAt) {
             await createRoutines.mutateAsync([routine, ...partnerRoutines]);
             return;
         }
         const savedRoutine = await replaceRoutine.mutateAsync({ ...routine, updated_at: updatedAt });
-        baseRef.current = { id: routine.id, updatedAt: savedRoutine.updated_at };
+        updatedAtRef.current = savedRoutine.updated_at;
         if (partnerRoutines.length > 0) await createRoutines.mutateAsync(partnerRoutines);
     }
 
     const submitForm = useFormSubmit(form, async (values) => {
-        const bodies = toRoutineBodies(values, { routineId: baseRef.current.id, partnerRoutineId, today });
+        const bodies = toRoutineBodies(values, { routineId: initialRoutine.id, partnerRoutineId, today });
         const routines = await applyStartDates(bodies);
         if (!routines) return;
         try {
             await saveRoutines(routines);
         } catch (error) {
-            if (!baseRef.current.updatedAt || !CONFLICT_CODES.includes(error.code)) throw error;
+            if (!updatedAtRef.current || !CONFLICT_CODES.includes(error.code)) throw error;
             await requestSync();
             setHasConflict(true);
             return;
@@ -66,19 +65,13 @@ export function useRoutineEditor(initialRoutine, today) {
     });
 
     function keepDraft() {
-        // The ids of a deleted routine and of deleted tasks stay reserved by their history.
-        const storedTaskIds = storedRoutine?.tasks.map((task) => task.id) ?? [];
-        const tasks = form
-            .getValues('tasks')
-            .map((task) => (storedTaskIds.includes(task.id) ? task : { ...task, id: generateId() }));
-        form.setValue('tasks', tasks, { shouldDirty: true });
-        baseRef.current = { id: storedRoutine?.id ?? generateId(), updatedAt: storedRoutine?.updated_at };
+        updatedAtRef.current = storedRoutine?.updated_at;
         setHasConflict(false);
         submitForm();
     }
 
     function loadStoredRoutine() {
-        baseRef.current = { id: storedRoutine.id, updatedAt: storedRoutine.updated_at };
+        updatedAtRef.current = storedRoutine.updated_at;
         form.reset(toFormValues(storedRoutine, today));
         setHasConflict(false);
     }
