@@ -1,17 +1,16 @@
-import { number, string } from 'yup';
+import { number } from 'yup';
 
-import { MAX_NOTE_LENGTH, MAX_STAR_AMOUNT, MAX_TITLE_LENGTH } from '../constants/limits';
+import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../constants/limits';
+import { MAX_STAR_AMOUNT } from '../constants/starLimits';
+import { createTextSchema } from './textSchemas';
 
 const STAR_AMOUNT_MESSAGE = `Enter a whole number from 1 to ${MAX_STAR_AMOUNT}.`;
 
 export function createTitleSchema(requiredMessage) {
-    return string()
-        .trim()
-        .required(requiredMessage)
-        .max(MAX_TITLE_LENGTH, `Use ${MAX_TITLE_LENGTH} characters or fewer.`);
+    return createTextSchema(MAX_TITLE_LENGTH).required(requiredMessage);
 }
 
-export const noteSchema = string().trim().max(MAX_NOTE_LENGTH, `Use ${MAX_NOTE_LENGTH} characters or fewer.`);
+export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 
 export const starAmountSchema = number()
     .typeError(STAR_AMOUNT_MESSAGE)

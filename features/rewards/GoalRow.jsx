@@ -51,7 +51,9 @@ export default function GoalRow({ member, rewards }) {
             <ListRow
                 leading={<EmojiImage emoji={goal?.icon ?? '🎯'} size={32} />}
                 title={goal?.title ?? 'Choose a goal'}
-                subtitle={goal ? formatGoalProgress(goal, member.star_balance) : 'A reward to save for, shown on the TV'}
+                subtitle={
+                    goal ? formatGoalProgress(goal, member.star_balance) : 'A reward to save for, shown on the TV'
+                }
                 onPress={rewards.length > 0 ? () => setIsChoosing(true) : openRewards}
             />
             {goal && (

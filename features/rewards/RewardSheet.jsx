@@ -25,7 +25,11 @@ export default function RewardSheet({ reward, onClose }) {
     const [id] = useState(() => reward?.id ?? generateId());
     const form = useForm({
         resolver: yupResolver(rewardSchema),
-        defaultValues: { icon: reward?.icon ?? DEFAULT_REWARD_EMOJI, title: reward?.title ?? '', cost: `${reward?.cost ?? ''}` },
+        defaultValues: {
+            icon: reward?.icon ?? DEFAULT_REWARD_EMOJI,
+            title: reward?.title ?? '',
+            cost: `${reward?.cost ?? ''}`,
+        },
     });
     const { control } = form;
 
@@ -45,7 +49,12 @@ export default function RewardSheet({ reward, onClose }) {
     }
 
     return (
-        <FormSheet title={reward ? 'Edit reward' : 'New reward'} control={control} onSubmit={handleSubmit} onClose={onClose}>
+        <FormSheet
+            title={reward ? 'Edit reward' : 'New reward'}
+            control={control}
+            onSubmit={handleSubmit}
+            onClose={onClose}
+        >
             <PictureTitleFields
                 control={control}
                 defaultIcon={DEFAULT_REWARD_EMOJI}

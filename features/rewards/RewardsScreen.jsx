@@ -9,7 +9,7 @@ import ListRow from '../../components/phone/ListRow';
 import SectionLabel from '../../components/phone/SectionLabel';
 import SnapshotBoundary from '../../components/phone/SnapshotBoundary';
 import StackScreen from '../../components/phone/StackScreen';
-import { MAX_REWARDS } from '../../constants/limits';
+import { MAX_REWARDS } from '../../constants/starLimits';
 import { useToast } from '../../hooks/useOverlay';
 import { useSnapshot, useSnapshotStatus } from '../../hooks/useSnapshot';
 import { formatCount } from '../../utils/formatCount';
@@ -105,7 +105,11 @@ export default function RewardsScreen() {
         <StackScreen
             title="Rewards"
             onRefresh={requestSync}
-            action={canAddReward && <IconButton icon="plus" label="New reward" variant="primary" onPress={() => setSheet({})} />}
+            action={
+                canAddReward && (
+                    <IconButton icon="plus" label="New reward" variant="primary" onPress={() => setSheet({})} />
+                )
+            }
         >
             <SnapshotBoundary>{renderRewards}</SnapshotBoundary>
             {sheet && <RewardSheet reward={sheet.reward} onClose={() => setSheet(null)} />}

@@ -27,8 +27,7 @@ export function useSetRoutineActive() {
     const { showErrorToast } = useToast();
     return useHouseholdMutation({
         scope: { id: 'routine-active' },
-        mutationFn: ({ id, active }) =>
-            api.PATCH('/routines/{id}', { params: getRoutineParams(id), body: { active } }),
+        mutationFn: ({ id, active }) => api.PATCH('/routines/{id}', { params: getRoutineParams(id), body: { active } }),
         updateSnapshot: (snapshot, { id, active }) => ({
             ...snapshot,
             routines: snapshot.routines.map((routine) => (routine.id === id ? { ...routine, active } : routine)),

@@ -26,7 +26,10 @@ export default function AdjustStarsSheet({ member, onClose }) {
     const { showToast } = useToast();
     const adjustStars = useAdjustStars();
     const [entryId] = useState(generateId);
-    const form = useForm({ resolver: yupResolver(adjustmentSchema), defaultValues: { sign: 1, amount: '1', note: '' } });
+    const form = useForm({
+        resolver: yupResolver(adjustmentSchema),
+        defaultValues: { sign: 1, amount: '1', note: '' },
+    });
     const { control } = form;
     const isGiving = useWatch({ control, name: 'sign' }) > 0;
     const balanceLabel = `${member.name} has ${formatCount(member.star_balance, 'star')}.`;

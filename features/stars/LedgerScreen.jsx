@@ -66,7 +66,12 @@ function Ledger({ member, snapshot }) {
     );
 
     const footer = ledger.isFetchNextPageError ? (
-        <Banner tone="error" message={getErrorMessage(ledger.error)} actionLabel="Try again" onAction={ledger.fetchNextPage} />
+        <Banner
+            tone="error"
+            message={getErrorMessage(ledger.error)}
+            actionLabel="Try again"
+            onAction={ledger.fetchNextPage}
+        />
     ) : (
         ledger.hasNextPage && <Skeleton count={1} height={56} />
     );
@@ -87,7 +92,10 @@ function Ledger({ member, snapshot }) {
     );
     return (
         <StackScreen onRefresh={ledger.refetch} renderList={groups.length > 0 ? renderList : undefined}>
-            <ScreenTitle title="Star history" eyebrow={`${member.name} has ${formatCount(member.star_balance, 'star')}`} />
+            <ScreenTitle
+                title="Star history"
+                eyebrow={`${member.name} has ${formatCount(member.star_balance, 'star')}`}
+            />
             <QueryBoundary query={ledger}>{(entries) => entries.length === 0 && emptyState}</QueryBoundary>
         </StackScreen>
     );

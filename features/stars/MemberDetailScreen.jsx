@@ -12,14 +12,12 @@ import StackScreen from '../../components/phone/StackScreen';
 import { useHouseholdTime } from '../../hooks/useHouseholdTime';
 import { useSnapshotStatus } from '../../hooks/useSnapshot';
 import { playSelectionHaptic } from '../../services/haptics';
-import { formatCount } from '../../utils/formatCount';
 import GoalRow from '../rewards/GoalRow';
 import { findGoal } from '../rewards/rewardSelectors';
-import { LABEL_BY_BLOCK } from '../routines/routineLabels';
 import AdjustStarsSheet from './AdjustStarsSheet';
 import HistorySection from './history/HistorySection';
 import MemberBoundary from './MemberBoundary';
-import { formatCompletion, getMemberProgress, isTaskDone } from './memberProgress';
+import { formatTaskDetail, getMemberProgress, isTaskDone } from './memberProgress';
 import MemberSummary from './MemberSummary';
 import RedeemSheet from './RedeemSheet';
 import TitledGroup from './TitledGroup';
@@ -69,7 +67,7 @@ function MemberDetail({ member, snapshot }) {
     }
 
     const renderRoutine = ({ item: routine }) => (
-        <TitledGroup title={`This ${LABEL_BY_BLOCK[routine.block].toLowerCase()} · ${routine.title}`}>
+        <TitledGroup title={`This ${routine.block} · ${routine.title}`}>
             {routine.tasks.map((task) => (
                 <ListRow
                     key={task.id}
@@ -77,7 +75,7 @@ function MemberDetail({ member, snapshot }) {
                     aria-checked={isTaskDone(task)}
                     leading={<EmojiImage emoji={task.icon} size={32} />}
                     title={task.title}
-                    subtitle={task.completion ? formatCompletion(task.completion, snapshot) : formatCount(task.stars, 'star')}
+                    subtitle={formatTaskDetail(task, snapshot)}
                     trailing={<CheckMark isChecked={isTaskDone(task)} color={member.color} />}
                     onPress={() => handleToggleTask(task)}
                 />

@@ -44,6 +44,12 @@ const styles = StyleSheet.create({
     identity: { alignItems: 'center' },
     name: { marginTop: SPACING.sm, fontSize: 28, lineHeight: 34 },
     tiles: { flexDirection: 'row', gap: SPACING.sm },
-    tile: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 10, paddingHorizontal: SPACING.xs },
+    tile: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingVertical: 10,
+        paddingHorizontal: SPACING.xs,
+    },
     value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
 });

@@ -50,7 +50,13 @@ export default function RedeemSheet({ member, rewards, initialReward, onClose })
     });
 
     return (
-        <FormSheet title="Redeem stars" submitLabel="Redeem" control={form.control} onSubmit={handleSubmit} onClose={onClose}>
+        <FormSheet
+            title="Redeem stars"
+            submitLabel="Redeem"
+            control={form.control}
+            onSubmit={handleSubmit}
+            onClose={onClose}
+        >
             {rewards.length > 0 && (
                 <Field label="Rewards">
                     <ScrollView

@@ -1,5 +1,6 @@
-import { toLocalTime } from '../../utils/localTime';
+import { formatCount } from '../../utils/formatCount';
 import { formatClockTime, formatDate } from '../../utils/formatTime';
+import { toLocalTime } from '../../utils/localTime';
 import { getDueTasks, isExcused } from '../../utils/schedule';
 
 const LABEL_BY_SOURCE = { tv: ' on the TV', phone: ' on a phone' };
@@ -42,8 +43,9 @@ export function formatProgress({ doneCount, dueCount, isExcused }) {
     return doneCount === dueCount ? 'All done today' : `${doneCount} of ${dueCount} done today`;
 }
 
-/** Returns when and where `completion` was made or undone, with the date if that differs from the task's own. */
-export function formatCompletion(completion, { utc_offsets, household }) {
+/** Returns when and where a task was completed or undone, or its stars if it has no `completion`. */
+export function formatTaskDetail({ stars, completion }, { utc_offsets, household }) {
+    if (!completion) return formatCount(stars, 'star');
     const [verb, instant, source] = completion.undone
         ? ['Unticked', completion.undone_at, completion.undone_source]
         : ['Ticked', completion.completed_at, completion.source];

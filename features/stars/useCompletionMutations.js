@@ -16,6 +16,10 @@ function createCompletionBody(task, memberId, date) {
     return { id: generateId(), task_id: task.id, member_id: memberId, local_date: date };
 }
 
+function requestUndo(api, completionId, body = {}) {
+    return api.POST('/completions/{id}/undo', { params: { path: { id: completionId } }, body });
+}
+
 /** Returns the optimistic actions on today's tasks. A failure reverts the change and shows a toast. */
 export function useCompletionActions() {
     const api = useApi();
@@ -37,9 +41,7 @@ export function useCompletionActions() {
     const undoCompletions = useHouseholdMutation({
         scope: COMPLETION_SCOPE,
         async mutationFn({ completionIds, undone_at }) {
-            for (const id of completionIds) {
-                await api.POST('/completions/{id}/undo', { params: { path: { id } }, body: { undone_at } });
-            }
+            for (const completionId of completionIds) await requestUndo(api, completionId, { undone_at });
         },
         updateSnapshot: (snapshot, { completionIds, undone_at }) =>
             applyPendingCompletions(
@@ -62,33 +64,44 @@ export function useCompletionActions() {
     };
 }
 
-/**
- * Completes tasks of a closed date: `{ date, tasks }`, or without `tasks` all that were due then and are open.
- * It stays pending until the member's history holds the change.
- */
+/** A change to a closed date. It is not optimistic, and stays pending until the member's history holds it. */
+function useHistoryMutation({ memberId, mutationFn, onSuccess }) {
+    const queryClient = useQueryClient();
+    const { showErrorToast } = useToast();
+    const { queryKey } = getHistoryQueryOptions(useApi(), memberId);
+    return useHouseholdMutation({
+        mutationFn,
+        async onSuccess() {
+            await queryClient.invalidateQueries({ queryKey });
+            onSuccess?.();
+        },
+        onError: showErrorToast,
+    });
+}
+
+/** Takes `{ date, tasks }`. Without `tasks`, it completes all that were due on `date` and are still open. */
 export function useCompletePastTasks(memberId, onSuccess) {
     const api = useApi();
     const queryClient = useQueryClient();
-    const { showErrorToast } = useToast();
-    const historyOptions = getHistoryQueryOptions(api, memberId);
 
     async function fetchOpenTasks(date) {
-        const days = await queryClient.fetchQuery({ ...historyOptions, retry: false });
+        const days = await queryClient.fetchQuery({ ...getHistoryQueryOptions(api, memberId), retry: false });
         return days
             .filter((day) => day.local_date === date)
             .flatMap((day) => day.tasks.filter((task) => !isTaskDone(task)));
     }
 
-    return useHouseholdMutation({
-        async mutationFn({ date, tasks }) {
-            const openTasks = tasks ?? (await fetchOpenTasks(date));
-            const completions = openTasks.map((task) => createCompletionBody(task, memberId, date));
-            await api.POST('/completions/batch', { body: { completions } });
-        },
-        async onSuccess() {
-            await queryClient.invalidateQueries({ queryKey: historyOptions.queryKey });
-            onSuccess?.();
-        },
-        onError: showErrorToast,
-    });
+    async function completeTasks({ date, tasks }) {
+        const openTasks = tasks ?? (await fetchOpenTasks(date));
+        const completions = openTasks.map((task) => createCompletionBody(task, memberId, date));
+        await api.POST('/completions/batch', { body: { completions } });
+    }
+
+    return useHistoryMutation({ memberId, mutationFn: completeTasks, onSuccess });
+}
+
+/** Takes a completion's id. The server allows this on the day on which the closed date was marked. */
+export function useUndoPastCompletion(memberId) {
+    const api = useApi();
+    return useHistoryMutation({ memberId, mutationFn: (completionId) => requestUndo(api, completionId) });
 }

@@ -46,7 +46,9 @@ export default function MemberCard({ member, snapshot, today, block }) {
     return (
         <Card tintColor={accent} isPadded={false}>
             <Touchable
-                aria-label={[member.name, progressLabel, formatCount(member.star_balance, 'star'), streakLabel].join(', ')}
+                aria-label={[member.name, progressLabel, formatCount(member.star_balance, 'star'), streakLabel].join(
+                    ', ',
+                )}
                 onPress={() => router.push(`/member/${member.id}`)}
                 style={styles.summary}
             >

@@ -63,7 +63,14 @@ export default function ExcusedPeriodSheet({ onClose }) {
                 onChange={handleChangeFirstDate}
                 {...dateRange}
             />
-            <FormField as={DateField} control={control} name="last_date" label="Last day" {...dateRange} minimumDate={firstDate} />
+            <FormField
+                as={DateField}
+                control={control}
+                name="last_date"
+                label="Last day"
+                {...dateRange}
+                minimumDate={firstDate}
+            />
             <ListGroup>
                 <Controller
                     control={control}

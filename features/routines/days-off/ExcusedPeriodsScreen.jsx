@@ -96,7 +96,11 @@ export default function ExcusedPeriodsScreen() {
         const hasEnded = (period) => hasPeriodEnded(period, today);
         return (
             <>
-                <PeriodGroup title="Planned" periods={periods.filter((period) => !hasEnded(period))} members={members} />
+                <PeriodGroup
+                    title="Planned"
+                    periods={periods.filter((period) => !hasEnded(period))}
+                    members={members}
+                />
                 <PeriodGroup title="Earlier" periods={periods.filter(hasEnded).reverse()} members={members} />
             </>
         );

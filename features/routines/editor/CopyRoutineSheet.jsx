@@ -26,7 +26,10 @@ export default function CopyRoutineSheet({ routine, onClose }) {
     const otherMembers = snapshot.members.filter((member) => member.id !== routine.member_id);
     // The copies keep their ids across attempts, so a retry after a lost answer creates nothing twice.
     const [copies] = useState(() => otherMembers.map((member) => copyRoutine(routine, member.id)));
-    const members = filterMembersById(otherMembers, copies.map((copy) => copy.member_id));
+    const members = filterMembersById(
+        otherMembers,
+        copies.map((copy) => copy.member_id),
+    );
     const form = useForm({
         resolver: yupResolver(copySchema),
         defaultValues: { member_ids: members.length === 1 ? [members[0].id] : [] },
@@ -46,7 +49,13 @@ export default function CopyRoutineSheet({ routine, onClose }) {
     });
 
     return (
-        <FormSheet title="Copy routine" submitLabel="Copy" control={form.control} onSubmit={handleSubmit} onClose={onClose}>
+        <FormSheet
+            title="Copy routine"
+            submitLabel="Copy"
+            control={form.control}
+            onSubmit={handleSubmit}
+            onClose={onClose}
+        >
             <FormField
                 as={MemberPicker}
                 control={form.control}

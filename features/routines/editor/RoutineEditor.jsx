@@ -46,7 +46,13 @@ export default function RoutineEditor({ initialRoutine }) {
 
     return (
         <FormScreen title={isNew ? 'New routine' : 'Edit routine'} control={control} onSubmit={submitForm}>
-            <FormTextField control={control} name="title" label="Name" placeholder="School morning" returnKeyType="done" />
+            <FormTextField
+                control={control}
+                name="title"
+                label="Name"
+                placeholder="School morning"
+                returnKeyType="done"
+            />
             <FormField as={MemberPicker} control={control} name="member_id" label="For" members={members} />
             <ScheduleFields control={control} members={members} today={today} />
             <TaskListField control={control} today={today} />
@@ -75,7 +81,9 @@ export default function RoutineEditor({ initialRoutine }) {
                     onPress={handleDelete}
                 />
             )}
-            {isCopying && storedRoutine && <CopyRoutineSheet routine={storedRoutine} onClose={() => setIsCopying(false)} />}
+            {isCopying && storedRoutine && (
+                <CopyRoutineSheet routine={storedRoutine} onClose={() => setIsCopying(false)} />
+            )}
             {startDatePrompt && <StartDateSheet {...startDatePrompt} />}
             {conflict && <ConflictSheet {...conflict} />}
         </FormScreen>

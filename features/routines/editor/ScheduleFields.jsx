@@ -12,7 +12,11 @@ import { DAYS_PER_WEEK, getWeekStart } from '../routineBodies';
 import { LABEL_BY_BLOCK } from '../routineLabels';
 
 const ICON_BY_BLOCK = { morning: 'sunrise', afternoon: 'sun', evening: 'moon' };
-const BLOCK_OPTIONS = BLOCKS.map((block) => ({ value: block, label: LABEL_BY_BLOCK[block], icon: ICON_BY_BLOCK[block] }));
+const BLOCK_OPTIONS = BLOCKS.map((block) => ({
+    value: block,
+    label: LABEL_BY_BLOCK[block],
+    icon: ICON_BY_BLOCK[block],
+}));
 
 const RECURRENCE_OPTIONS = [
     { value: 'weekly', label: 'Every week' },
@@ -41,7 +45,14 @@ export default function ScheduleFields({ control, members, today }) {
             {recurrence === 'once' ? (
                 <FormField key="date" as={DateField} control={control} name="date" label="Date" minimumDate={today} />
             ) : (
-                <FormField key="days" as={WeekdayPicker} control={control} name="days" label="When" color={member?.color} />
+                <FormField
+                    key="days"
+                    as={WeekdayPicker}
+                    control={control}
+                    name="days"
+                    label="When"
+                    color={member?.color}
+                />
             )}
             <FormField
                 as={SegmentedControl}

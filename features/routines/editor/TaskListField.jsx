@@ -46,7 +46,9 @@ export default function TaskListField({ control, today }) {
     const freeSlotCount = MAX_TASKS_PER_ROUTINE - tasks.length;
 
     function handleSave(savedTask) {
-        field.onChange(sheet.task ? tasks.map((task) => (task.id === savedTask.id ? savedTask : task)) : [...tasks, savedTask]);
+        field.onChange(
+            sheet.task ? tasks.map((task) => (task.id === savedTask.id ? savedTask : task)) : [...tasks, savedTask],
+        );
     }
 
     const renderTask = ({ item, handle }) => (
@@ -68,7 +70,9 @@ export default function TaskListField({ control, today }) {
                         onReorder={(reorderedTasks) => field.onChange(reorderedTasks)}
                     />
                 )}
-                {freeSlotCount > 0 && <ListRow icon="plus" title="Add task" trailing={null} onPress={() => setSheet({})} />}
+                {freeSlotCount > 0 && (
+                    <ListRow icon="plus" title="Add task" trailing={null} onPress={() => setSheet({})} />
+                )}
             </ListGroup>
             {sheet && (
                 <TaskSheet

@@ -61,7 +61,9 @@ export default function TaskSheet({ task, canAddAnother, onSave, onRemove, onClo
                 onSubmitEditing={handleSubmit}
             />
             <FormField as={SegmentedControl} control={control} name="stars" label="Stars" options={STAR_OPTIONS} />
-            {task && <Button label="Remove task" variant="destructive" icon="trash-2" isCompact onPress={handleRemove} />}
+            {task && (
+                <Button label="Remove task" variant="destructive" icon="trash-2" isCompact onPress={handleRemove} />
+            )}
             {!task && canAddAnother && (
                 <Button label="Add and write another" variant="text" isCompact onPress={handleAddAnother} />
             )}

@@ -37,7 +37,9 @@ export const routineSchema = object({
         .nullable()
         .when(['recurrence', 'member_id'], ([recurrence, memberId], partnerId) => {
             const message = 'Choose who takes the other weeks.';
-            return recurrence === 'alternating' ? createMemberIdSchema(message).notOneOf([memberId], message) : partnerId;
+            return recurrence === 'alternating'
+                ? createMemberIdSchema(message).notOneOf([memberId], message)
+                : partnerId;
         }),
     tasks: array()
         .min(1, 'Add at least one task.')

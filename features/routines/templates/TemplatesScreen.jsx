@@ -29,7 +29,8 @@ function TemplateItem({ template, snapshot, members, onCustomize }) {
     const { applyStartDates, prompt } = useStartDatePrompt();
     const createRoutines = useCreateRoutines();
     const recipients = members.filter(
-        (member) => !snapshot.routines.some(({ member_id, title }) => member_id === member.id && title === template.title),
+        (member) =>
+            !snapshot.routines.some(({ member_id, title }) => member_id === member.id && title === template.title),
     );
 
     async function handleAdd() {

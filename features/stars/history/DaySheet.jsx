@@ -11,41 +11,64 @@ import ThemedText from '../../../components/phone/ThemedText';
 import { SPACING } from '../../../constants/theme';
 import { useToast } from '../../../hooks/useOverlay';
 import { useSnapshot } from '../../../hooks/useSnapshot';
-import { formatCount } from '../../../utils/formatCount';
 import { formatRelativeDate } from '../../../utils/formatTime';
+import { toLocalTime } from '../../../utils/localTime';
 import { createSingleDatePeriod, useCreateExcusedPeriod } from '../../routines/days-off/useExcusedPeriodMutations';
-import { formatCompletion, isTaskDone } from '../memberProgress';
-import { useCompletePastTasks } from '../useCompletionMutations';
+import { formatTaskDetail, isTaskDone } from '../memberProgress';
+import { useCompletePastTasks, useUndoPastCompletion } from '../useCompletionMutations';
 import { formatDayStatus, getDayStatus } from './dayStatus';
 
-function PastTaskRow({ task, member, date }) {
-    const snapshot = useSnapshot();
+function PastTaskControl({ task, member, date, today }) {
+    const { utc_offsets } = useSnapshot();
     const completeTasks = useCompletePastTasks(member.id);
-    const markDoneButton = (
-        <Button
-            label="Mark done"
-            aria-label={`Mark ${task.title} done`}
-            variant="secondary"
-            isCompact
-            isLoading={completeTasks.isPending}
-            onPress={() => completeTasks.mutate({ date, tasks: [task] })}
-        />
-    );
+    const undoCompletion = useUndoPastCompletion(member.id);
+
+    if (!isTaskDone(task)) {
+        return (
+            <Button
+                label="Mark done"
+                aria-label={`Mark ${task.title} done`}
+                variant="secondary"
+                isCompact
+                isLoading={completeTasks.isPending}
+                onPress={() => completeTasks.mutate({ date, tasks: [task] })}
+            />
+        );
+    }
+
+    const isUndoAllowed = toLocalTime(task.completion.completed_at, utc_offsets).date === today;
     return (
-        <ListRow
-            leading={<EmojiImage emoji={task.icon} size={32} />}
-            title={task.title}
-            subtitle={task.completion ? formatCompletion(task.completion, snapshot) : formatCount(task.stars, 'star')}
-            accessory={isTaskDone(task) ? <CheckMark isChecked color={member.color} /> : markDoneButton}
-        />
+        <>
+            {isUndoAllowed && (
+                <Button
+                    label="Undo"
+                    aria-label={`Undo ${task.title}`}
+                    variant="text"
+                    isCompact
+                    isLoading={undoCompletion.isPending}
+                    onPress={() => undoCompletion.mutate(task.completion.id)}
+                />
+            )}
+            <CheckMark isChecked color={member.color} />
+        </>
     );
 }
 
 /** A closed date's tasks. `onExcused` reloads `day`, and the button stays busy until it resolves. */
 export default function DaySheet({ member, day, previousDate, nextDate, today, onSelectDate, onExcused, onClose }) {
+    const snapshot = useSnapshot();
     const { showErrorToast } = useToast();
     const excuseDate = useCreateExcusedPeriod({ onSuccess: () => onExcused(), onError: showErrorToast });
     const date = day.local_date;
+
+    const renderTask = ({ item: task }) => (
+        <ListRow
+            leading={<EmojiImage emoji={task.icon} size={32} />}
+            title={task.title}
+            subtitle={formatTaskDetail(task, snapshot)}
+            accessory={<PastTaskControl {...{ task, member, date, today }} />}
+        />
+    );
 
     const excuseButton = getDayStatus(day) === 'missed' && (
         <Button
@@ -58,7 +81,13 @@ export default function DaySheet({ member, day, previousDate, nextDate, today, o
     );
 
     return (
-        <Sheet title={formatRelativeDate(date, today)} onClose={onClose} footer={excuseButton} isTall isScrollable={false}>
+        <Sheet
+            title={formatRelativeDate(date, today)}
+            onClose={onClose}
+            footer={excuseButton}
+            isTall
+            isScrollable={false}
+        >
             <View style={styles.pager}>
                 <IconButton
                     icon="chevron-left"
@@ -69,12 +98,17 @@ export default function DaySheet({ member, day, previousDate, nextDate, today, o
                 <ThemedText variant="bodyStrong" align="center" aria-live="polite">
                     {formatDayStatus(day)}
                 </ThemedText>
-                <IconButton icon="chevron-right" label="Next day" isDisabled={!nextDate} onPress={() => onSelectDate(nextDate)} />
+                <IconButton
+                    icon="chevron-right"
+                    label="Next day"
+                    isDisabled={!nextDate}
+                    onPress={() => onSelectDate(nextDate)}
+                />
             </View>
             <FlatList
                 key={date}
                 data={day.tasks}
-                renderItem={({ item }) => <PastTaskRow task={item} member={member} date={date} />}
+                renderItem={renderTask}
                 ListEmptyComponent={
                     <EmptyState
                         emoji={day.excused ? '🏖️' : '🌤️'}

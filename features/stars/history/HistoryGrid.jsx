@@ -4,7 +4,7 @@ import Icon from '../../../components/Icon';
 import Card from '../../../components/phone/Card';
 import ThemedText from '../../../components/phone/ThemedText';
 import Touchable from '../../../components/phone/Touchable';
-import { HISTORY_DAY_COUNT } from '../../../constants/limits';
+import { HISTORY_DAY_COUNT } from '../../../constants/starLimits';
 import { COLORS, SIZES, SPACING } from '../../../constants/theme';
 import { getColorPalette } from '../../../utils/color';
 import { formatDate } from '../../../utils/formatTime';
@@ -27,7 +27,11 @@ function getTileAppearance(day, color) {
 function DayCell({ day, color, onPress }) {
     const { icon, backgroundColor, iconColor } = getTileAppearance(day, color);
     return (
-        <Touchable aria-label={`${formatDate(day.local_date)}: ${formatDayStatus(day)}`} onPress={onPress} style={styles.cell}>
+        <Touchable
+            aria-label={`${formatDate(day.local_date)}: ${formatDayStatus(day)}`}
+            onPress={onPress}
+            style={styles.cell}
+        >
             <View style={[styles.tile, { backgroundColor }]}>
                 <Icon name={icon} size={14} color={iconColor} />
             </View>
@@ -40,7 +44,9 @@ function DayCell({ day, color, onPress }) {
 
 /** The 30 dates before `today`. A date without an entry in `days` precedes the member and is a blank tile. */
 export default function HistoryGrid({ days, today, color, onSelectDate }) {
-    const dates = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) => addDaysToDate(today, index - HISTORY_DAY_COUNT));
+    const dates = Array.from({ length: HISTORY_DAY_COUNT }, (_, index) =>
+        addDaysToDate(today, index - HISTORY_DAY_COUNT),
+    );
     return (
         <Card isPadded={false} style={styles.grid}>
             {dates.map((date) => {

@@ -22,11 +22,14 @@ export default function HistorySection({ member, today }) {
         if (days) {
             return (
                 <Card>
-                    <ThemedText variant="detail">Today is {member.name}’s first day. It shows here from tomorrow.</ThemedText>
+                    <ThemedText variant="detail">
+                        Today is {member.name}’s first day. It shows here from tomorrow.
+                    </ThemedText>
                 </Card>
             );
         }
-        if (error) return <Banner tone="error" message={getErrorMessage(error)} actionLabel="Try again" onAction={refetch} />;
+        if (error)
+            return <Banner tone="error" message={getErrorMessage(error)} actionLabel="Try again" onAction={refetch} />;
         return <Skeleton count={1} height={160} />;
     }
 
