@@ -10,12 +10,12 @@ module.exports = {
     version,
     platforms: ['ios', 'android'],
     orientation: 'landscape',
-    backgroundColor: BACKGROUND_COLOR,
     icon: getImagePath('icon'),
     ios: { bundleIdentifier: 'app.starnest.tv', config: { usesNonExemptEncryption: false } },
     android: {
         package: 'app.starnest.tv',
         allowBackup: false,
+        backgroundColor: BACKGROUND_COLOR,
         blockedPermissions: [
             'android.permission.READ_EXTERNAL_STORAGE',
             'android.permission.WRITE_EXTERNAL_STORAGE',
