@@ -35,6 +35,8 @@ class FakePurchaseVerifier(PurchaseVerifier):
             raise InvalidPurchase
         stored = Purchase.objects.filter(reference_hash=hash_token(reference)).first()
         state = stored.state if stored else match["state"]
+        if state == SubscriptionState.NONE:
+            raise InvalidPurchase
         period_ends_at = stored.period_ends_at if stored else get_period_end(state)
         is_running = get_current_time() < period_ends_at
         return VerifiedPurchase(

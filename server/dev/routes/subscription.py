@@ -20,17 +20,16 @@ class StateSerializer(serializers.Serializer[Any]):
 
 
 def set_subscription_state(*, household: Household, state: str) -> Subscription:
-    expires_at = None if state == SubscriptionState.NONE else get_period_end(state)
+    period_ends_at = get_period_end(state)
     with lock_household(household.id) as household:
-        if expires_at is None:
-            household.purchases.all().delete()
-        else:
-            household.purchases.update(
-                state=state,
-                period_ends_at=expires_at,
-                expires_at=expires_at,
-                will_renew=state in ACCESS_STATES,
-            )
+        household.purchases.update(
+            state=state,
+            period_ends_at=period_ends_at,
+            expires_at=period_ends_at,
+            will_renew=state in ACCESS_STATES,
+            next_check_at=None,
+        )
+        expires_at = None if state == SubscriptionState.NONE else period_ends_at
         set_subscription(household=household, state=state, expires_at=expires_at)
     return get_subscription(household)
 
