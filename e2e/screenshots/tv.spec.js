@@ -69,7 +69,7 @@ async function addChildren(household, mornings) {
     }
     for (const event of EVENTS) await household.request('POST', '/events', { member_id: null, ...event });
     await runJobs();
-    return children.map(({ member }) => member);
+    return children;
 }
 
 async function captureWhenVisible(tv, text, name) {
@@ -88,7 +88,7 @@ test('pairing', async ({ openTv }) => {
 });
 
 test('three children', async ({ household, openTv }) => {
-    await addChildren(household, [
+    const [mira] = await addChildren(household, [
         [4, 2],
         [5, 1],
         [3, 3],
@@ -111,8 +111,14 @@ test('three children', async ({ household, openTv }) => {
     await captureTv(tv, 'dashboard-show-all');
     await tv.network.disconnect();
     await pressKeys(tv, 'Enter', 'ArrowDown', 'Enter', 'ArrowDown', 'Enter');
-    await captureToast('Morning routine finished', 'dashboard-celebration');
+    await captureToast('Morning routine finished', 'dashboard-block-celebration');
+    await captureToast('Goal reached', 'dashboard-goal-celebration');
     await captureWhenVisible(tv, '2 ticks waiting', 'dashboard-offline');
+    await tv.network.reconnect();
+    await expect(tv.getByText('Offline')).toBeHidden();
+    await completeTasks(household, { ...mira, tasks: mira.tasks.slice(4), completedAt: NOW });
+    await setServerClock('2027-01-13T07:00:00Z');
+    await captureToast('New best streak', 'dashboard-streak-celebration');
 });
 
 test('one child with 15 tasks', async ({ household, openTv }) => {
@@ -144,7 +150,7 @@ test('four children, one on a rest day', async ({ household, openTv }) => {
         [6, 4],
     ]);
     await household.request('POST', '/excused-periods', {
-        member_ids: [juno.id],
+        member_ids: [juno.member.id],
         first_date: '2027-01-12',
         last_date: '2027-01-13',
     });

@@ -14,7 +14,11 @@ const HORIZONTAL_AXIS = { offset: 'left', size: 'width', translate: 'translateX'
 function HiddenItemCount({ count, direction }) {
     if (count === 0) return null;
     return (
-        <View accessible aria-label={`${count} more, press ${direction}`} style={styles.hint}>
+        <View
+            accessible
+            aria-label={`${count} more, press ${direction}`}
+            style={[styles.hint, direction === 'right' && styles.reversed]}
+        >
             <Icon name={`chevron-${direction}`} size={scaleLength(28)} color={COLORS.textSecondary} />
             <TvText variant="caption" color={COLORS.textSecondary}>
                 {count} more
@@ -51,6 +55,11 @@ export default function ScrollWindow({
     const visibleSize = sumSizes(sizes.slice(firstIndex, lastIndex + 1));
     const hasPartialItem = isHorizontal && visibleSize < viewportSize;
     const hiddenAfterCount = items.length - 1 - lastIndex;
+    const hasHiddenItems = firstIndex + hiddenAfterCount > 0;
+    // Clipping would cut off the glow of the focused item, so it is applied only to columns that overflow.
+    const viewportStyle = isHorizontal
+        ? { flex: 1, overflow: hasHiddenItems ? 'hidden' : 'visible' }
+        : { height: scaleLength(visibleSize) };
     const contentStyle = {
         transform: [{ [axis.translate]: -getOffset(firstIndex) }],
         transitionProperty: 'transform',
@@ -59,7 +68,7 @@ export default function ScrollWindow({
 
     return (
         <>
-            <View style={isHorizontal ? styles.clippedViewport : { height: scaleLength(visibleSize) }}>
+            <View style={viewportStyle}>
                 <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
                     {items.slice(firstIndex, lastIndex + (hasPartialItem ? 2 : 1)).map((item, visibleIndex) => {
                         const index = firstIndex + visibleIndex;
@@ -76,7 +85,7 @@ export default function ScrollWindow({
                     })}
                 </Animated.View>
             </View>
-            {firstIndex + hiddenAfterCount > 0 && (
+            {hasHiddenItems && (
                 <View style={styles.hints}>
                     <HiddenItemCount count={firstIndex} direction={axis.start} />
                     <HiddenItemCount count={hiddenAfterCount} direction={axis.end} />
@@ -87,7 +96,6 @@ export default function ScrollWindow({
 }
 
 const styles = StyleSheet.create({
-    clippedViewport: { flex: 1, overflow: 'hidden' },
     row: { position: 'absolute', left: 0, right: 0 },
     column: { position: 'absolute', top: 0, bottom: 0 },
     hints: {
@@ -97,5 +105,6 @@ const styles = StyleSheet.create({
         gap: scaleLength(24),
         height: scaleLength(HINT_HEIGHT),
     },
+    reversed: { flexDirection: 'row-reverse' },
     hint: { flexDirection: 'row', alignItems: 'center', gap: scaleLength(6) },
 });

@@ -6,6 +6,8 @@ import { scaleLength } from '../scale';
 function createVariant(fontFamily, fontSize, lineHeight, letterSpacing = 0) {
     return {
         fontFamily,
+        // A right-to-left name would otherwise leave its label behind.
+        textAlign: 'left',
         fontSize: scaleLength(fontSize),
         lineHeight: scaleLength(lineHeight),
         letterSpacing: scaleLength(letterSpacing),

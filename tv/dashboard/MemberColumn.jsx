@@ -14,6 +14,8 @@ import { COLUMN_GAP } from './dashboardLayout';
 import MemberButton, { AVATAR_ITEM_ID, MEMBER_BUTTON_HEIGHT } from './MemberButton';
 
 const PADDING = 18;
+// The padding holds the growth of the focused row, which is proportional to its width.
+const SIDE_PADDING_BY_DENSITY = { compact: 14, regular: 20, wide: 36 };
 const HEADER_MARGIN = 16;
 const STACKED_HEADER_HEIGHT = MEMBER_BUTTON_HEIGHT + 58;
 
@@ -40,7 +42,7 @@ function MemberColumn({ column, date, block, isShowingAll, layout, focusedItemId
             role="group"
             aria-label={member.name}
             tintColor={palette.accent}
-            style={[styles.column, density === 'compact' && styles.compactColumn]}
+            style={[styles.column, { paddingHorizontal: scaleLength(SIDE_PADDING_BY_DENSITY[density]) }]}
         >
             <View style={[styles.header, isWide && styles.wideHeader, { height: scaleLength(headerHeight) }]}>
                 <View style={isWide && styles.fill}>
@@ -84,8 +86,7 @@ function MemberColumn({ column, date, block, isShowingAll, layout, focusedItemId
 export default memoByValue(MemberColumn);
 
 const styles = StyleSheet.create({
-    column: { flex: 1, marginRight: scaleLength(COLUMN_GAP), padding: scaleLength(PADDING) },
-    compactColumn: { paddingHorizontal: scaleLength(14) },
+    column: { flex: 1, marginRight: scaleLength(COLUMN_GAP), paddingVertical: scaleLength(PADDING) },
     // The header is above the rows so that the stars fly over them.
     header: { justifyContent: 'space-between', marginBottom: scaleLength(HEADER_MARGIN), zIndex: 1 },
     wideHeader: { flexDirection: 'row', alignItems: 'center', gap: scaleLength(28) },

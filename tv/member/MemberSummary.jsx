@@ -13,10 +13,12 @@ import { countDoneItems } from '../tasks/taskItems';
 import RecentDays from './RecentDays';
 
 export const SUMMARY_HEIGHT = 216;
+const MAX_TITLE_LENGTH = 15;
 
 export default function MemberSummary({ memberDay, date, starFlightRef }) {
     const { member, items, starsToday, goal } = memberDay;
     const palette = getColorPalette(member.color);
+    const isNameLong = member.name.length > MAX_TITLE_LENGTH;
     const progress = items.length > 0 ? countDoneItems(items) / items.length : undefined;
 
     return (
@@ -24,7 +26,11 @@ export default function MemberSummary({ memberDay, date, starFlightRef }) {
             <MemberAvatar member={member} size={scaleLength(156)} progress={progress} />
             <View style={styles.identity}>
                 <View style={styles.name}>
-                    <TvText role="heading" variant="title" numberOfLines={1}>
+                    <TvText
+                        role="heading"
+                        variant={isNameLong ? 'bodyStrong' : 'title'}
+                        numberOfLines={isNameLong ? 2 : 1}
+                    >
                         {member.name}
                     </TvText>
                     <TvText variant="caption" color={COLORS.textSecondary}>

@@ -1,16 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
 import EmojiImage from '../../components/EmojiImage';
-import Icon from '../../components/Icon';
 import ProgressRing from '../../components/ProgressRing';
 import { COLORS } from '../../constants/theme';
 import { formatDate } from '../../utils/formatTime';
 import { addDaysToDate } from '../../utils/localTime';
+import DoneMark from '../components/DoneMark';
 import TvText from '../components/TvText';
 import { scaleLength } from '../scale';
 
 const DAY_OFFSETS = [-7, -6, -5, -4, -3, -2, -1];
-const RING_SIZE = scaleLength(76);
+const MARK_SIZE = 76;
+const RING_SIZE = scaleLength(MARK_SIZE);
+const MAX_FRACTION_LENGTH = 4;
 
 function describeRecord(record) {
     if (!record) return 'no record';
@@ -19,14 +21,13 @@ function describeRecord(record) {
     return record.tasks_due > 0 ? `${record.tasks_done} of ${record.tasks_due} done` : 'nothing to do';
 }
 
+function formatFraction({ tasks_done, tasks_due }) {
+    const fraction = `${tasks_done}/${tasks_due}`;
+    return fraction.length <= MAX_FRACTION_LENGTH ? fraction : tasks_done;
+}
+
 function DayMark({ record, palette }) {
-    if (record?.complete) {
-        return (
-            <ProgressRing size={RING_SIZE} progress={1} color={palette.accent} fill={palette.accent}>
-                <Icon name="check" size={scaleLength(44)} color={palette.ink} />
-            </ProgressRing>
-        );
-    }
+    if (record?.complete) return <DoneMark size={MARK_SIZE} palette={palette} />;
     if (record?.excused) {
         return (
             <ProgressRing size={RING_SIZE} progress={0}>
@@ -42,7 +43,7 @@ function DayMark({ record, palette }) {
             color={palette.accent}
         >
             <TvText variant="caption" color={COLORS.textSecondary}>
-                {hadTasks ? record.tasks_done : '–'}
+                {hadTasks ? formatFraction(record) : '–'}
             </TvText>
         </ProgressRing>
     );

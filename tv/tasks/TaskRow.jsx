@@ -4,6 +4,7 @@ import EmojiImage from '../../components/EmojiImage';
 import Icon from '../../components/Icon';
 import { COLORS, RADII } from '../../constants/theme';
 import { formatCount } from '../../utils/formatCount';
+import DoneMark from '../components/DoneMark';
 import Focusable from '../components/Focusable';
 import TvText from '../components/TvText';
 import { scaleLength } from '../scale';
@@ -18,18 +19,11 @@ const LAYOUT_BY_DENSITY = {
 };
 
 function StatusMark({ isDone, isViewOnly, size, palette }) {
+    if (isDone) return <DoneMark size={size} palette={palette} />;
     const frame = { width: scaleLength(size), height: scaleLength(size) };
-    const iconSize = scaleLength(size * 0.66);
-    if (isDone) {
-        return (
-            <View style={[styles.mark, frame, { backgroundColor: palette.accent }]}>
-                <Icon name="check" size={iconSize} color={palette.ink} />
-            </View>
-        );
-    }
     return (
         <View style={[styles.mark, frame, !isViewOnly && styles.openMark]}>
-            {isViewOnly && <Icon name="lock" size={iconSize} color={COLORS.outline} />}
+            {isViewOnly && <Icon name="lock" size={scaleLength(size * 0.66)} color={COLORS.outline} />}
         </View>
     );
 }
@@ -62,7 +56,7 @@ function TaskRow({ item, palette, density, isFocused, onPress }) {
                     variant={titleVariant}
                     color={isFocused ? COLORS.textOnLight : restingTextColor}
                     numberOfLines={2}
-                    style={styles.title}
+                    style={[styles.title, density === 'regular' && styles.stackedTitle]}
                 >
                     {task.title}
                 </TvText>
@@ -90,6 +84,7 @@ const styles = StyleSheet.create({
         gap: scaleLength(16),
     },
     title: { flexShrink: 1 },
+    stackedTitle: { lineHeight: scaleLength(32) },
     stars: { flexDirection: 'row', gap: scaleLength(2) },
     mark: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.capsule },
     openMark: { borderWidth: scaleLength(3), borderColor: COLORS.outline },
