@@ -3,19 +3,29 @@
 import { COLORS } from '../constants/theme';
 import { MINUTE_MS } from '../constants/time';
 import { formatClockTime } from './formatTime';
-import { addDaysToDate, countDaysBetween, toLocalTime } from './localTime';
+import { addDaysToDate, countDaysBetween } from './localTime';
+import { parseTimeOfDay } from './timeOfDay';
 
 /** Today and the 14 days after it. */
 export const AGENDA_DAY_COUNT = 15;
 
 const ALL_DAY_LABEL = 'All day';
 
+/**
+ * Returns the date and the minute of the day of an event's time. The server writes it with the household's offset,
+ * which, unlike the snapshot's `utc_offsets`, is also right years away.
+ */
+export function parseEventTime(isoTime) {
+    const [date, timeOfDay] = isoTime.split('T');
+    return { date, minuteOfDay: parseTimeOfDay(timeOfDay) };
+}
+
 /** Returns the inclusive dates that `event` covers and, for a timed event, its wall-clock minutes. */
-export function getEventSpan(event, utcOffsets) {
+export function getEventSpan(event) {
     if (event.all_day) return { firstDate: event.start_date, lastDate: addDaysToDate(event.end_date, -1) };
 
-    const start = toLocalTime(event.start, utcOffsets);
-    const end = toLocalTime(event.end, utcOffsets);
+    const start = parseEventTime(event.start);
+    const end = parseEventTime(event.end);
     const endsAtMidnight = end.minuteOfDay === 0 && end.date > start.date;
     return {
         firstDate: start.date,
@@ -53,7 +63,7 @@ function getStatus(event, date, time) {
 
 /** Returns the members and colors of `event`: its own member's, or those of each calendar that holds it. */
 function getOwners(event, snapshot) {
-    const calendars = (snapshot.calendars ?? []).filter(({ id }) => event.calendar_link_ids.includes(id));
+    const calendars = snapshot.calendars.filter(({ id }) => event.calendar_link_ids.includes(id));
     const memberIds = [event, ...calendars].map(({ member_id }) => member_id);
     const members = snapshot.members.filter(({ id }) => memberIds.includes(id));
     const colors = (calendars.length > 0 ? calendars : members).map(({ color }) => color);
@@ -62,7 +72,7 @@ function getOwners(event, snapshot) {
 
 /** Returns the entry of `event` on `date`, which defaults to the event's first date. */
 export function createEntry(event, snapshot, time, date) {
-    const span = getEventSpan(event, snapshot.utc_offsets);
+    const span = getEventSpan(event);
     const entryDate = date ?? span.firstDate;
     const clockFormat = snapshot.household.clock_format;
     return {
@@ -102,7 +112,7 @@ function addCountdown(todayEntries, time) {
 
 /** Returns `dayCount` days from today as `{ date, entries }`, all-day entries first. */
 export function getAgendaDays(snapshot, time, dayCount = AGENDA_DAY_COUNT) {
-    const spans = snapshot.events.map((event) => ({ event, ...getEventSpan(event, snapshot.utc_offsets) }));
+    const spans = snapshot.events.map((event) => ({ event, ...getEventSpan(event) }));
     return Array.from({ length: dayCount }, (_, dayIndex) => {
         const date = addDaysToDate(time.date, dayIndex);
         const entries = spans
