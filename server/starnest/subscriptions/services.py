@@ -79,13 +79,13 @@ def record_purchase(
     with lock_household(household.id, change=Change.NONE) as household:
         purchase = find_purchase(store=store, reference=verified.reference) or Purchase(
             household=household,
-            payer=payer,
             store=store,
             encrypted_reference=encrypt_text(verified.reference),
             reference_hash=hash_token(verified.reference),
         )
         if purchase.household_id != household.id:
             raise PurchaseInUse
+        purchase.payer_id = purchase.payer_id or payer.id
         _store_verification(household, purchase, verified)
     _acknowledge_if_needed(store, verified)
     return household
