@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 from rest_framework.test import APIClient
 
@@ -9,6 +11,7 @@ from tests.factories import (
     TvDeviceFactory,
     create_client,
 )
+from tests.populated_household import PopulatedHousehold
 
 
 @pytest.fixture(autouse=True)
@@ -71,3 +74,16 @@ def tv_client(tv):
 @pytest.fixture
 def anonymous_client(db):
     return APIClient()
+
+
+@pytest.fixture
+def feed_url():
+    """The address of a loopback port that is reserved and refuses connections."""
+    with socket.socket() as reserved:
+        reserved.bind(("127.0.0.1", 0))
+        yield f"http://127.0.0.1:{reserved.getsockname()[1]}/feed.ics"
+
+
+@pytest.fixture
+def populated(db, feed_url):
+    return PopulatedHousehold(feed_url)
