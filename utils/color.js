@@ -29,8 +29,10 @@ export function getContrastRatio(foreground, background) {
 
 function createPalette(color) {
     const tint = compositeColors(applyOpacity(color, TINT_OPACITY), COLORS.surface);
+    // surfaceRaised is the lightest of the dark surfaces.
+    const backgrounds = [tint, COLORS.surfaceRaised];
     let accent = colord(color);
-    while (getContrastRatio(accent.toHex(), tint) < MIN_TEXT_CONTRAST) {
+    while (backgrounds.some((background) => getContrastRatio(accent.toHex(), background) < MIN_TEXT_CONTRAST)) {
         accent = accent.lighten(LIGHTNESS_STEP);
     }
     return { accent: accent.toHex(), tint, ink: COLORS.background };

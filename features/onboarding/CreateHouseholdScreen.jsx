@@ -10,11 +10,14 @@ import Field from '../../components/phone/Field';
 import FormError from '../../components/phone/FormError';
 import FormField from '../../components/phone/FormField';
 import FormTextField from '../../components/phone/FormTextField';
+import IconButton from '../../components/phone/IconButton';
+import OptionSheet from '../../components/phone/OptionSheet';
 import ScreenTitle from '../../components/phone/ScreenTitle';
 import SegmentedControl from '../../components/phone/SegmentedControl';
 import SelectField from '../../components/phone/SelectField';
 import StackScreen from '../../components/phone/StackScreen';
 import { SPACING } from '../../constants/theme';
+import { useAccount } from '../../hooks/useAccount';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { nameSchema } from '../../utils/textSchemas';
 import { useSignOut } from '../account/useSignOut';
@@ -26,6 +29,11 @@ import { useCreateHousehold } from './useCreateHousehold';
 
 const householdSchema = object({ name: nameSchema, city: mixed().required('Choose your town or city.') });
 
+const ACCOUNT_OPTIONS = [
+    { value: 'signOut', label: 'Sign out', icon: 'log-out' },
+    { value: 'delete', label: 'Delete account', icon: 'trash-2', isDestructive: true },
+];
+
 export default function CreateHouseholdScreen() {
     const form = useForm({
         resolver: yupResolver(householdSchema),
@@ -35,6 +43,7 @@ export default function CreateHouseholdScreen() {
     const { errors, touchedFields, isSubmitting } = form.formState;
     const [city, timezone] = useWatch({ control, name: ['city', 'timezone'] });
     const [openSheet, setOpenSheet] = useState(null);
+    const { data: account } = useAccount();
     const signOut = useSignOut();
     const handleSubmit = useFormSubmit(form, useCreateHousehold().mutateAsync);
     const closeSheet = () => setOpenSheet(null);
@@ -50,12 +59,10 @@ export default function CreateHouseholdScreen() {
             <Button label="Create household" isLoading={isSubmitting} onPress={handleSubmit} />
         </>
     );
-    const signOutButton = (
-        <Button label="Sign out" variant="text" isCompact isLoading={signOut.isPending} onPress={signOut.mutate} />
-    );
+    const accountButton = <IconButton icon="user" label="Account" onPress={() => setOpenSheet('account')} />;
 
     return (
-        <StackScreen navigation="none" action={signOutButton} footer={footer}>
+        <StackScreen navigation="none" action={accountButton} footer={footer}>
             <ScreenTitle eyebrow="Step 1 of 2" title="Your household" />
             <FormTextField
                 control={control}
@@ -103,6 +110,15 @@ export default function CreateHouseholdScreen() {
                 />
             </View>
             <Button label="Join with an invitation" variant="text" onPress={() => router.push('/join')} />
+            {openSheet === 'account' && (
+                <OptionSheet
+                    title="Account"
+                    message={account?.email}
+                    options={ACCOUNT_OPTIONS}
+                    onSelect={(action) => (action === 'signOut' ? signOut.mutate() : router.push('/delete-account'))}
+                    onClose={closeSheet}
+                />
+            )}
             {openSheet === 'city' && <CitySheet onSelect={handleSelectCity} onClose={closeSheet} />}
             {openSheet === 'timeZone' && (
                 <TimeZoneSheet

@@ -10,7 +10,10 @@ export function useCreateHousehold() {
     const queryClient = useQueryClient();
     return useMutation({
         mutationFn: ({ city, ...fields }) => api.POST('/household', { body: { ...fields, ...toLocationFields(city) } }),
-        // Also after a failure: the household exists if only the answer was lost, or if another phone created it.
-        onSettled: () => queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY }),
+        async onSettled(_answer, error) {
+            // The household exists if an earlier answer was lost, or if another phone created it.
+            if (!error || error.code === 'household_exists')
+                await queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+        },
     });
 }

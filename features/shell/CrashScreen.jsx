@@ -3,12 +3,20 @@ import { useEffect } from 'react';
 
 import EmptyState from '../../components/phone/EmptyState';
 import ScreenBackground from '../../components/phone/ScreenBackground';
+import { useSession } from '../../hooks/useSession';
 
 /** Replaces the root layout after a rendering error, so it uses none of that layout's providers. */
 export default function CrashScreen({ retry }) {
+    const { resetCaches } = useSession();
     useEffect(() => {
         SplashScreen.hide();
     }, []);
+
+    // A cached answer may have caused the error, and would cause it again before the next request.
+    async function handleRestart() {
+        await resetCaches();
+        await retry();
+    }
 
     return (
         <ScreenBackground>
@@ -17,7 +25,7 @@ export default function CrashScreen({ retry }) {
                 title="Something went wrong"
                 message="Starnest hit a problem. Everything you saved is safe."
                 actionLabel="Restart Starnest"
-                onAction={retry}
+                onAction={handleRestart}
             />
         </ScreenBackground>
     );

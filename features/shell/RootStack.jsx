@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 
 import { useAccessState } from '../../hooks/useAccessState';
 import { useSnapshot } from '../../hooks/useSnapshot';
-import { useStackOptions } from './useStackOptions';
 
 /**
  * Guards each route group. A route that becomes unavailable leaves the history, and an empty history falls back to
@@ -16,7 +15,7 @@ export default function RootStack() {
     const isSubscriptionUnknown = accessState === 'subscribed' && !hasSnapshot;
 
     return (
-        <Stack screenOptions={useStackOptions()}>
+        <Stack screenOptions={{ headerShown: false }}>
             <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
             <Stack.Protected guard={accessState === 'signedOut'}>
                 <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />

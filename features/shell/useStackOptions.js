@@ -1,5 +1,0 @@
-import { useReducedMotion } from 'react-native-reanimated';
-
-export function useStackOptions() {
-    return { headerShown: false, animation: useReducedMotion() ? 'none' : 'default' };
-}
