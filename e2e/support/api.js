@@ -5,9 +5,9 @@ const { API_URL } = require('./addresses');
 const PASSWORD = 'correct-horse-battery';
 
 /** Sends a JSON or FormData request and returns the parsed answer. Throws unless the status is 2xx. */
-async function callApi(method, path, { body, token } = {}) {
+async function callApi(method, path, { body, token, apiUrl = API_URL } = {}) {
     const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(API_URL + path, {
+    const response = await fetch(apiUrl + path, {
         method,
         headers: {
             ...(isJson && { 'Content-Type': 'application/json' }),

@@ -6,10 +6,14 @@ const PREVIEWS = {
 };
 
 /** Creates a browser context for the 'phone' or 'tv' preview, signed in with `token` if one is given. */
-function createPreviewContext(browser, previewName, { token, isDevPanelVisible = false, ...contextOptions }) {
+function createPreviewContext(
+    browser,
+    previewName,
+    { token, apiUrl = API_URL, isDevPanelVisible = false, ...contextOptions },
+) {
     const { origin, viewport } = PREVIEWS[previewName];
     const items = {
-        'starnest.dev.apiUrl': API_URL,
+        'starnest.dev.apiUrl': apiUrl,
         ...(!isDevPanelVisible && { 'starnest.dev.isPanelHidden': 'true' }),
         ...(token && { 'starnest.token': token }),
     };
