@@ -7,6 +7,7 @@ import { useSession } from '../hooks/useSession';
 import CompletionQueueProvider from './completion-queue/CompletionQueueProvider';
 import { useRestoredQueue } from './completion-queue/useCompletionQueue';
 import TvCanvas from './components/TvCanvas';
+import StableSnapshotProvider from './dashboard/StableSnapshotProvider';
 import HouseholdScreens from './HouseholdScreens';
 import TvPairingScreen from './pairing/TvPairingScreen';
 import RemoteInputProvider from './remote/RemoteInputProvider';
@@ -22,7 +23,9 @@ function PairedApp({ queue, areFontsLoaded }) {
                 <CompletionQueueProvider queue={queue}>
                     <SnapshotGate>
                         <IdleSlideshow>
-                            <HouseholdScreens />
+                            <StableSnapshotProvider>
+                                <HouseholdScreens />
+                            </StableSnapshotProvider>
                         </IdleSlideshow>
                     </SnapshotGate>
                 </CompletionQueueProvider>

@@ -1,8 +1,9 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { MINUTE_MS } from '../constants/time';
-import { buildHousehold, NOW } from '../test/factories';
+import { HOUR_MS, MINUTE_MS } from '../constants/time';
+import { buildHousehold, buildRoutine, buildTask, NOW } from '../test/factories';
 import { createErrorReply, createReply } from '../test/mockServer';
 import { renderTv } from '../test/renderTv';
 import { advanceTime, flushRequests } from '../test/timers';
@@ -292,6 +293,17 @@ describe('an always-on display', () => {
         useKeepAwake.mockClear();
         await renderTv({ token: null });
         expect(useKeepAwake).toHaveBeenCalled();
+    });
+
+    test('after a night in standby, the date and a new task appear with no key press', async () => {
+        const { server } = await renderFamilyTv({}, { now: '2027-01-11T21:00:00Z' });
+        act(() => focusManager.setFocused(false));
+        jest.setSystemTime(Date.now() + 10 * HOUR_MS);
+        server.updateSnapshot({ routines: [buildRoutine(mira, { tasks: [buildTask({ title: 'Water plants' })] })] });
+        act(() => focusManager.setFocused(true));
+        expect(screen.getByLabelText('7:00, Tuesday, 12 January')).toBeOnTheScreen();
+        await flushRequests();
+        expect(getTask('Water plants')).toBeOnTheScreen();
     });
 
     test('the arrow key that ends the slideshow does not move the focus', async () => {

@@ -15,7 +15,7 @@ test('a complete day takes a streak of 3 to 4, and a missed day resets it', asyn
     await setServerClock('2027-01-12T07:42:00Z');
     const [phone, tv] = await Promise.all([openPhone(household), openTv(household)]);
     await pressOkOnTask(tv, 'Brush teeth');
-    await expect(phone.getByLabel(/\b8 stars/).first()).toBeVisible();
+    await expect(phone.getByRole('button', { name: /^Mira, .*, 8 stars/ })).toBeVisible();
     await expect(tv.getByLabel('3-day streak')).toBeVisible();
 
     await setServerClock('2027-01-13T00:00:01Z');
@@ -23,10 +23,10 @@ test('a complete day takes a streak of 3 to 4, and a missed day resets it', asyn
     await expect(tv.getByLabel('4-day streak')).toBeVisible();
     await expect(tv.getByText('New best streak, Mira!')).toBeVisible();
     await expect(getTvTask(tv, 'Brush teeth')).not.toBeChecked();
-    await expect(phone.getByLabel(/\b4.day streak/).first()).toBeVisible();
+    await expect(phone.getByRole('button', { name: /^Mira, .*, 4-day streak/ })).toBeVisible();
 
     await setServerClock('2027-01-14T00:00:01Z');
 
     await expect(tv.getByLabel('0-day streak')).toBeVisible();
-    await expect(phone.getByLabel(/\b0.day streak/).first()).toBeVisible();
+    await expect(phone.getByRole('button', { name: /^Mira, .*, 0-day streak/ })).toBeVisible();
 });

@@ -13,11 +13,11 @@ test('a task completed offline reaches the phone exactly once', async ({ househo
     await expect(getTvTask(tv, 'Brush teeth')).toBeChecked();
     await expect(tv.getByRole('status')).toContainText('Offline');
     await expect(tv.getByRole('status')).toContainText('1 tick waiting');
-    await expect(phone.getByLabel(/\b0 stars/).first()).toBeVisible();
+    await expect(phone.getByRole('button', { name: /^Mira, .*, 0 stars/ })).toBeVisible();
 
     await tv.network.reconnect();
 
     await expect(tv.getByText('Offline')).toBeHidden();
-    await expect(phone.getByLabel(/\b2 stars/).first()).toBeVisible();
+    await expect(phone.getByRole('button', { name: /^Mira, .*, 2 stars/ })).toBeVisible();
     expect(await household.request('GET', `/members/${member.id}/ledger`)).toMatchObject([{ delta: 2 }]);
 });

@@ -4,6 +4,7 @@ import { SECOND_MS } from '../../constants/time';
 import { useServices } from '../../hooks/useServices';
 import { useSnapshotStatus } from '../../hooks/useSnapshot';
 
+const FIRST_ATTEMPT_DELAY_MS = 20;
 const RETRY_DELAY_SECONDS = 5;
 const ACCESS_ERROR_STATUSES = [401, 403];
 
@@ -39,20 +40,21 @@ export function useQueueReplay({ queue, entry, isEnabled }) {
     useEffect(() => {
         if (!isEnabled || !entry) return undefined;
         let isCurrent = true;
-        let retryTimer;
+        let timer;
 
         function attemptDelivery() {
             deliverEntry({ entry, queue, api, connectionStore, requestSync }).catch((error) => {
                 if (!isCurrent) return;
                 setFailedEntry(entry);
-                retryTimer = setTimeout(attemptDelivery, (error.retryAfterSeconds ?? RETRY_DELAY_SECONDS) * SECOND_MS);
+                timer = setTimeout(attemptDelivery, (error.retryAfterSeconds ?? RETRY_DELAY_SECONDS) * SECOND_MS);
             });
         }
 
-        attemptDelivery();
+        // The request starts in a later task, so that it does not delay the frame that shows the completion.
+        timer = setTimeout(attemptDelivery, FIRST_ATTEMPT_DELAY_MS);
         return () => {
             isCurrent = false;
-            clearTimeout(retryTimer);
+            clearTimeout(timer);
         };
     }, [isEnabled, entry, queue, api, connectionStore, requestSync]);
 

@@ -18,7 +18,9 @@ import {
 } from '../../test/tvHousehold';
 import { pressKey } from '../../test/tvRemote';
 import { getColorPalette } from '../../utils/color';
+import AgendaPanel from '../agenda/AgendaPanel';
 
+jest.mock('../agenda/AgendaPanel', () => jest.fn(jest.requireActual('../agenda/AgendaPanel').default));
 jest.mock('../../utils/color', () => {
     const actual = jest.requireActual('../../utils/color');
     return { ...actual, getColorPalette: jest.fn(actual.getColorPalette) };
@@ -86,6 +88,14 @@ describe('completing a task', () => {
         await flushRequests();
         // Each render of a column looks up its member's palette.
         expect(new Set(getColorPalette.mock.calls.flat())).toEqual(new Set([mira.color]));
+    });
+
+    test('a completion and its confirmation do not render the agenda', async () => {
+        await renderFamilyTv();
+        AgendaPanel.mockClear();
+        await pressKey('select');
+        await flushRequests();
+        expect(AgendaPanel).not.toHaveBeenCalled();
     });
 });
 

@@ -48,6 +48,9 @@ export default function StarFlight({ ref }) {
     useImperativeHandle(ref, () => ({
         async launchStars(rowView, starDelta) {
             if (isMotionReduced || starDelta === 0) return;
+            // The completed row is painted first.
+            await new Promise(requestAnimationFrame);
+            if (!anchorRef.current) return;
             const [row, counter] = await Promise.all([rowView, anchorRef.current].map(measureCenter));
             const rowOffset = { x: row.x - counter.x, y: row.y - counter.y };
             setFlight((previous) => ({ id: (previous?.id ?? 0) + 1, rowOffset, starDelta }));

@@ -1,13 +1,11 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
-import { MINUTE_MS } from '../../constants/time';
+import { UNDO_WINDOW_MS } from '../../constants/limits';
 import { useServerClock } from '../../hooks/useServerClock';
 import { generateId } from '../../utils/generateId';
 import { areStarsSpent } from '../../utils/pendingCompletions';
 import { useCompletionQueue } from '../completion-queue/useCompletionQueue';
 import { useQueuedSnapshot } from '../completion-queue/useQueuedSnapshot';
-
-const UNDO_WINDOW_MS = 10 * MINUTE_MS;
 
 /** Returns the message that explains why `item` cannot be toggled at `nowMs`, or null when it can. */
 function findRefusal({ snapshot, item: { task, completion, isViewOnly }, nowMs }) {
