@@ -12,12 +12,16 @@ django_application = get_asgi_application()
 
 # These modules load models, so Django has to be set up first.
 from starnest.core.body_limit import BodyLimitMiddleware  # noqa: E402
+from starnest.core.thread_reuse import ThreadReuseMiddleware  # noqa: E402
 from starnest.sync.consumer import VersionConsumer, refuse_socket  # noqa: E402
 
 socket_routes = [path("ws", VersionConsumer.as_asgi()), re_path("", refuse_socket)]
 
 application = ProtocolTypeRouter(
-    {"http": BodyLimitMiddleware(django_application), "websocket": URLRouter(socket_routes)}
+    {
+        "http": BodyLimitMiddleware(ThreadReuseMiddleware(django_application)),
+        "websocket": URLRouter(socket_routes),
+    }
 )
 
 # Load every view now, then exempt all of it from garbage collection, whose pauses grow with

@@ -63,8 +63,7 @@ def get_partial_snapshot_part(*, household: Household, now: datetime) -> Row:
     return {"completions": rows}
 
 
-def get_member_counters(*, household: Household, now: datetime) -> dict[Any, Row]:
-    member_ids = household.members.values_list("id", flat=True)
+def get_member_counters(*, household: Household, member_ids: list[Any]) -> dict[Any, Row]:
     counters: dict[Any, Row] = {
         member_id: {"recent_days": [], "broken_streak": None} for member_id in member_ids
     }

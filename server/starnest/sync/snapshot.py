@@ -33,7 +33,7 @@ def get_snapshot(*, household_id: UUID, since: int | None, now: datetime) -> dic
         household = get_object_or_404(
             Household.objects.select_related("subscription"), id=household_id
         )
-        snapshot = {"version": household.version, "members": get_members(household, now)}
+        snapshot = {"version": household.version, "members": get_members(household)}
         if not has_access(household=household, now=now):
             return snapshot | get_settings_part(household, now)
         if since is not None and household.full_snapshot_version <= since <= household.version:
@@ -45,11 +45,12 @@ def get_snapshot(*, household_id: UUID, since: int | None, now: datetime) -> dic
         return snapshot
 
 
-def get_members(household: Household, now: datetime) -> list[dict[str, Any]]:
-    counters = routines.get_member_counters(household=household, now=now)
-    return [
-        {**row, **counters.get(row["id"], {})} for row in household.members.values(*MEMBER_FIELDS)
-    ]
+def get_members(household: Household) -> list[dict[str, Any]]:
+    rows = list(household.members.values(*MEMBER_FIELDS))
+    counters = routines.get_member_counters(
+        household=household, member_ids=[row["id"] for row in rows]
+    )
+    return [{**row, **counters[row["id"]]} for row in rows]
 
 
 def get_settings_part(household: Household, now: datetime) -> dict[str, Any]:
