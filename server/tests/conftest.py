@@ -77,13 +77,16 @@ def anonymous_client(db):
 
 
 @pytest.fixture
-def feed_url():
+def closed_url():
     """The address of a loopback port that is reserved and refuses connections."""
     with socket.socket() as reserved:
         reserved.bind(("127.0.0.1", 0))
-        yield f"http://127.0.0.1:{reserved.getsockname()[1]}/feed.ics"
+        yield f"http://127.0.0.1:{reserved.getsockname()[1]}/"
 
 
 @pytest.fixture
-def populated(db, feed_url):
-    return PopulatedHousehold(feed_url)
+def populated(db, closed_url, settings):
+    # The household has a Google grant, and a request can sync or revoke it.
+    settings.GOOGLE_TOKEN_URL = settings.GOOGLE_REVOKE_URL = closed_url
+    settings.GOOGLE_CALENDAR_API_URL = closed_url
+    return PopulatedHousehold(closed_url)

@@ -77,8 +77,8 @@ CHANNEL_LAYERS = {
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
-# A request that queues a task must not wait for Redis to come back.
-CELERY_TASK_PUBLISH_RETRY = False
+# One immediate retry replaces a stale connection. A request never waits for Redis to come back.
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0, "interval_step": 0}
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "max_retries": 0,
     "socket_timeout": 2,

@@ -8,7 +8,7 @@ import schemathesis
 from django.core.signals import request_finished, request_started
 from django.core.wsgi import get_wsgi_application
 from django.db import close_old_connections, connection, transaction
-from hypothesis import HealthCheck, given, seed, settings
+from hypothesis import HealthCheck, Phase, given, seed, settings
 from hypothesis import strategies as st
 from rest_framework.renderers import JSONRenderer
 from schemathesis.specs.openapi.checks import (
@@ -49,8 +49,10 @@ def use_stored_rows(case, example, *, kept_field):
         case.body = {**valid_body, name: case.body[name]}
 
 
+# The export streams for ASGI, and this test calls it through WSGI.
+@pytest.mark.filterwarnings("ignore:StreamingHttpResponse must consume")
 @pytest.mark.parametrize("operation", list_operations(), ids=str)
-def test_generated_requests_get_documented_answers(operation, api_schema, populated, feed_url):
+def test_generated_requests_get_documented_answers(operation, api_schema, populated, closed_url):
     api_operation = api_schema[operation.path][operation.method]
     example = ExampleRequest(
         operation, populated.examples.values, populated.examples.choose_id
@@ -65,6 +67,7 @@ def test_generated_requests_get_documented_answers(operation, api_schema, popula
         max_examples=EXAMPLE_COUNT,
         deadline=None,
         database=None,
+        phases=[Phase.generate, Phase.shrink],
         suppress_health_check=list(HealthCheck),
     )
     @given(case=cases, kept_field=st.none() | st.integers(0, 20))
@@ -73,7 +76,7 @@ def test_generated_requests_get_documented_answers(operation, api_schema, popula
             use_stored_rows(case, example, kept_field=kept_field)
         if isinstance(case.body, dict) and "url" in case.body:
             # The server fetches this address, so a generated one must never be sent.
-            case.body["url"] = feed_url
+            case.body["url"] = closed_url
         with transaction.atomic():
             response = case.call(headers=headers)
             connection.check_constraints()

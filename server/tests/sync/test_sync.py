@@ -109,8 +109,8 @@ def test_a_tv_receives_no_email_address(populated):
     assert b"@" not in populated.tv_client.get("/sync").content
 
 
-def test_the_query_count_does_not_grow_with_the_household(populated, feed_url):
-    larger = PopulatedHousehold(feed_url, USUAL)
+def test_the_query_count_does_not_grow_with_the_household(populated, closed_url):
+    larger = PopulatedHousehold(closed_url, USUAL)
 
     assert count_sync_queries(larger.tv_client) == count_sync_queries(populated.tv_client)
 
