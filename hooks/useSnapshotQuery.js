@@ -2,7 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { clearPhotoCache } from '../services/photoCache';
-import { fetchSnapshot, invalidateVersionedQueries, SNAPSHOT_QUERY_KEY } from '../services/sync/snapshotQuery';
+import {
+    fetchSnapshot,
+    invalidateVersionedQueries,
+    isOtherQuery,
+    SNAPSHOT_QUERY_KEY,
+} from '../services/sync/snapshotQuery';
 import { useIsOffline } from './useIsOffline';
 import { useServices } from './useServices';
 
@@ -40,8 +45,10 @@ export function useSnapshotQuery(isEnabled) {
 
     const isSubscriptionInactive = Boolean(query.data?.isSubscriptionInactive);
     useEffect(() => {
-        if (isSubscriptionInactive) clearPhotoCache();
-    }, [isSubscriptionInactive]);
+        if (!isSubscriptionInactive) return;
+        queryClient.removeQueries({ predicate: isOtherQuery });
+        clearPhotoCache();
+    }, [isSubscriptionInactive, queryClient]);
 
     return query;
 }

@@ -47,9 +47,13 @@ export async function syncSnapshot(queryClient) {
     await queryClient.refetchQueries(filters);
 }
 
+export function isOtherQuery(query) {
+    return query.queryKey[0] !== SNAPSHOT_QUERY_KEY[0];
+}
+
 /** Marks every other query stale, which refetches those on screen. */
 export function invalidateVersionedQueries(queryClient) {
     return queryClient.invalidateQueries({
-        predicate: (query) => query.queryKey[0] !== SNAPSHOT_QUERY_KEY[0] && !query.meta?.isVersionIndependent,
+        predicate: (query) => isOtherQuery(query) && !query.meta?.isVersionIndependent,
     });
 }
