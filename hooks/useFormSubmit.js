@@ -1,7 +1,15 @@
 import { useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { playErrorHaptic } from '../services/haptics';
 import { applyServerErrors } from '../utils/applyServerErrors';
+import { getErrorMessage } from '../utils/errorMessages';
+
+// iOS has no live regions, so VoiceOver would otherwise miss that the submission failed.
+function announceFailure(error) {
+    playErrorHaptic();
+    AccessibilityInfo.announceForAccessibility(getErrorMessage(error));
+}
 
 /**
  * Returns a handler that validates `form` and awaits `onSubmit(values)`. A rejection is shown on the form, which
@@ -14,7 +22,7 @@ export function useFormSubmit(form, onSubmit) {
         try {
             await onSubmit(values);
         } catch (error) {
-            playErrorHaptic();
+            announceFailure(error);
             applyServerErrors(error, form);
         }
     }
@@ -23,7 +31,7 @@ export function useFormSubmit(form, onSubmit) {
         if (isSubmittingRef.current) return;
         isSubmittingRef.current = true;
         await form
-            .handleSubmit(submitValues, playErrorHaptic)()
+            .handleSubmit(submitValues, () => announceFailure({ code: 'validation_failed' }))()
             .finally(() => {
                 isSubmittingRef.current = false;
             });

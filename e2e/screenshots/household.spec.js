@@ -100,6 +100,8 @@ test('Settings', async ({ openPhone }) => {
     await household.pairTv();
     const page = await openPhone(household, { path: '/settings' });
     await captureWhenVisible(page, 'Online', 'settings');
+    await page.getByText(/^Starnest \d/).scrollIntoViewIfNeeded();
+    await capturePhone(page, 'settings-end');
     await page.getByRole('button', { name: 'Temperature' }).click();
     await captureWhenVisible(page, '°F', 'settings-option');
     await page.network.disconnect();
@@ -121,8 +123,10 @@ test('loading and errors', async ({ household, openPhone }) => {
         const loadingPage = await openPhone(household, { path, prepare: stallRequests(apiPath) });
         await expect(loadingPage.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
         await capturePhone(loadingPage, `${name}-loading`);
+        await loadingPage.close();
         const errorPage = await openPhone(household, { path, prepare: failRequests(apiPath) });
         await captureWhenVisible(errorPage, 'That didn’t load', `${name}-error`);
+        await errorPage.close();
     }
     await captureWhenVisible(await openPhone(household, { path: '/missing' }), 'leads nowhere', 'not-found');
 });
