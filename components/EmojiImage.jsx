@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { COLORS } from '../constants/theme';
@@ -7,7 +8,7 @@ import { findEmoji } from '../utils/emoji';
 const GLYPH_SIZE_RATIO = 0.78;
 
 /** A decorative emoji: the catalogue's image, or the system glyph for a character outside the catalogue. */
-export default function EmojiImage({ emoji, size, style }) {
+function EmojiImage({ emoji, size, style }) {
     const entry = findEmoji(emoji);
     return (
         <View aria-hidden style={[styles.frame, { width: size, height: size }, style]}>
@@ -21,6 +22,8 @@ export default function EmojiImage({ emoji, size, style }) {
         </View>
     );
 }
+
+export default memo(EmojiImage);
 
 const styles = StyleSheet.create({
     frame: { alignItems: 'center', justifyContent: 'center' },

@@ -54,6 +54,8 @@ export default function SortableList({ items, getKey = (item) => item.id, getLab
             renderItem={renderRow}
             customHandle
             dragActivationDelay={0}
+            // A drag activates one frame after the touch, and a fast one must not be cancelled in between.
+            dragActivationFailOffset={Infinity}
             overDrag="none"
             activeItemScale={1.02}
             inactiveItemOpacity={0.5}

@@ -9,7 +9,7 @@ import { COLORS, FONTS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { playSelectionHaptic } from '../../services/haptics';
 import { applyOpacity } from '../../utils/color';
 
-const FADE_COLORS = [applyOpacity(COLORS.background, 0), COLORS.background];
+const FADE_COLORS = [applyOpacity(COLORS.background, 0), COLORS.background, COLORS.background];
 // Five labels share the width of the screen.
 const MAX_LABEL_FONT_SCALE = 1.2;
 
