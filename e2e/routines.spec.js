@@ -1,7 +1,7 @@
 const { setServerClock } = require('./support/api');
 const { getButton } = require('./support/auth');
 const { expect, test } = require('./support/fixtures');
-const { addTask, chooseDate, getMemberCard, giveStars } = require('./support/routines');
+const { addTask, chooseDate, chooseRecurrence, getMemberCard, giveStars } = require('./support/routines');
 const { completeTasksOnDates, getTvColumn, getTvTask } = require('./support/tv');
 
 const THEO = { name: 'Theo', avatar: '🐙', color: '#44C8CA' };
@@ -14,7 +14,7 @@ test('"Take turns" moves a routine between two columns each week', async ({ hous
         openTv(household),
     ]);
 
-    await phone.getByRole('radio', { name: 'Take turns' }).click();
+    await chooseRecurrence(phone, 'Take turns');
     await phone.getByRole('radiogroup', { name: 'Takes turns with' }).getByRole('radio', { name: 'Theo' }).click();
     await getButton(phone, 'Save').click();
 
@@ -33,7 +33,7 @@ test('a one-time routine is due on its date only', async ({ household, openPhone
     await phone.getByRole('textbox', { name: 'Name' }).fill('Trip');
     await addTask(phone, { title: 'Pack a bag' });
 
-    await phone.getByRole('radio', { name: 'Just once' }).click();
+    await chooseRecurrence(phone, 'Just once');
     await chooseDate(phone, 'Date', '2027-01-13');
     await getButton(phone, 'Save').click();
 

@@ -1,7 +1,6 @@
 import { number } from 'yup';
 
-import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH } from '../constants/limits';
-import { MAX_STAR_AMOUNT } from '../constants/starLimits';
+import { MAX_NOTE_LENGTH, MAX_STAR_AMOUNT, MAX_TITLE_LENGTH } from '../constants/limits';
 import { createTextSchema } from './textSchemas';
 
 const STAR_AMOUNT_MESSAGE = `Enter a whole number from 1 to ${MAX_STAR_AMOUNT}.`;

@@ -19,8 +19,13 @@ async function chooseDate(phone, label, date) {
     await getButton(phone, 'Done').click();
 }
 
+async function chooseRecurrence(phone, label) {
+    await phone.getByRole('button', { name: 'Repeats' }).click();
+    await phone.getByRole('radio', { name: label }).click();
+}
+
 function giveStars(household, member, delta) {
     return household.request('POST', '/star-adjustments', { member_id: member.id, delta });
 }
 
-module.exports = { addTask, chooseDate, getMemberCard, giveStars };
+module.exports = { addTask, chooseDate, chooseRecurrence, getMemberCard, giveStars };

@@ -51,9 +51,7 @@ export default function GoalRow({ member, rewards }) {
             <ListRow
                 leading={<EmojiImage emoji={goal?.icon ?? '🎯'} size={32} />}
                 title={goal?.title ?? 'Choose a goal'}
-                subtitle={
-                    goal ? formatGoalProgress(goal, member.star_balance) : 'A reward to save for, shown on the TV'
-                }
+                subtitle={goal ? formatGoalProgress(goal, member.star_balance) : 'A reward to save up for'}
                 onPress={rewards.length > 0 ? () => setIsChoosing(true) : openRewards}
             />
             {goal && (

@@ -9,7 +9,7 @@ import ListRow from '../../components/phone/ListRow';
 import SectionLabel from '../../components/phone/SectionLabel';
 import SnapshotBoundary from '../../components/phone/SnapshotBoundary';
 import StackScreen from '../../components/phone/StackScreen';
-import { MAX_REWARDS } from '../../constants/starLimits';
+import { MAX_REWARDS } from '../../constants/limits';
 import { useToast } from '../../hooks/useOverlay';
 import { useSnapshot, useSnapshotStatus } from '../../hooks/useSnapshot';
 import { formatCount } from '../../utils/formatCount';

@@ -23,7 +23,7 @@ function WeekdayDots({ days, color }) {
             {WEEKDAY_NAMES.map((name, index) => {
                 const isDue = hasWeekday(days, index);
                 return (
-                    <View key={name} style={[styles.day, isDue && { backgroundColor: tint, borderColor: accent }]}>
+                    <View key={name} style={[styles.day, isDue && { backgroundColor: tint }]}>
                         <ThemedText
                             variant="section"
                             allowFontScaling={false}
@@ -110,8 +110,6 @@ const styles = StyleSheet.create({
         width: 22,
         height: 22,
         borderRadius: RADII.capsule,
-        borderWidth: StyleSheet.hairlineWidth,
-        borderColor: COLORS.transparent,
     },
     dayLetter: { fontSize: 11, letterSpacing: 0 },
 });

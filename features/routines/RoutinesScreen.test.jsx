@@ -53,7 +53,9 @@ describe('templates', () => {
     }
 
     const getRecipientIds = (server) =>
-        server.getRequests('POST /routines/batch').flatMap(({ body }) => body.routines.map(({ member_id }) => member_id));
+        server
+            .getRequests('POST /routines/batch')
+            .flatMap(({ body }) => body.routines.map(({ member_id }) => member_id));
 
     test('one press gives a template to every child', async () => {
         const server = await renderTemplates();

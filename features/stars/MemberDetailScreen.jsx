@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import EmojiImage from '../../components/EmojiImage';
 import Button from '../../components/phone/Button';
@@ -9,6 +9,7 @@ import IconButton from '../../components/phone/IconButton';
 import ListGroup from '../../components/phone/ListGroup';
 import ListRow from '../../components/phone/ListRow';
 import StackScreen from '../../components/phone/StackScreen';
+import { SPACING } from '../../constants/theme';
 import { useHouseholdTime } from '../../hooks/useHouseholdTime';
 import { useSnapshotStatus } from '../../hooks/useSnapshot';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -83,17 +84,6 @@ function MemberDetail({ member, snapshot }) {
         </TitledGroup>
     );
 
-    const starRows = (
-        <TitledGroup title="Stars">
-            <ListRow icon="star" title="Give or take stars" onPress={() => setOpenSheet('adjust')} />
-            <ListRow
-                icon="list"
-                title="Star history"
-                onPress={() => router.push({ pathname: '/star-history', params: { id: member.id } })}
-            />
-        </TitledGroup>
-    );
-
     const renderList = (listProps) => (
         <FlatList
             {...listProps}
@@ -102,7 +92,6 @@ function MemberDetail({ member, snapshot }) {
             initialNumToRender={3}
             windowSize={7}
             ListEmptyComponent={<NothingDueGroup member={member} isExcused={progress.isExcused} />}
-            ListFooterComponent={starRows}
         />
     );
 
@@ -119,6 +108,22 @@ function MemberDetail({ member, snapshot }) {
             <StackScreen action={editButton} onRefresh={requestSync} renderList={renderList}>
                 <MemberSummary member={member} progress={progress} />
                 <Button label="Redeem stars" icon="gift" onPress={() => setOpenSheet('redeem')} />
+                <View style={styles.actions}>
+                    <Button
+                        label="Give or take stars"
+                        variant="secondary"
+                        isCompact
+                        onPress={() => setOpenSheet('adjust')}
+                        style={styles.action}
+                    />
+                    <Button
+                        label="Star history"
+                        variant="secondary"
+                        isCompact
+                        onPress={() => router.push({ pathname: '/star-history', params: { id: member.id } })}
+                        style={styles.action}
+                    />
+                </View>
                 <ListGroup>
                     <GoalRow member={member} rewards={snapshot.rewards} />
                 </ListGroup>
@@ -140,3 +145,8 @@ function MemberDetail({ member, snapshot }) {
 export default function MemberDetailScreen() {
     return <MemberBoundary as={MemberDetail} />;
 }
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    action: { flexGrow: 1 },
+});

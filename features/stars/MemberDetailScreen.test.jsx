@@ -175,7 +175,11 @@ describe('rewards', () => {
 
         await pressControl('Save');
 
-        expect(server.getRequests('POST /rewards')[0].body).toMatchObject({ title: 'Bowling with Dad', icon: '🎳', cost: 60 });
+        expect(server.getRequests('POST /rewards')[0].body).toMatchObject({
+            title: 'Bowling with Dad',
+            icon: '🎳',
+            cost: 60,
+        });
     });
 
     test('a reward is deleted after a confirmation', async () => {

@@ -11,8 +11,10 @@ function StatTile({ emoji, value, label }) {
     return (
         <Card accessible role="img" aria-label={`${label}: ${value}`} isPadded={false} style={styles.tile}>
             <View style={styles.value}>
-                <EmojiImage emoji={emoji} size={22} />
-                <ThemedText variant="headline">{value}</ThemedText>
+                <EmojiImage emoji={emoji} size={20} />
+                <ThemedText variant="headline" style={styles.count}>
+                    {value}
+                </ThemedText>
             </View>
             <ThemedText variant="caption" align="center">
                 {label}
@@ -43,6 +45,7 @@ export default function MemberSummary({ member, progress }) {
 const styles = StyleSheet.create({
     identity: { alignItems: 'center' },
     name: { marginTop: SPACING.sm, fontSize: 28, lineHeight: 34 },
+    count: { fontSize: 21 },
     tiles: { flexDirection: 'row', gap: SPACING.sm },
     tile: {
         flex: 1,

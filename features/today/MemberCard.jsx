@@ -9,7 +9,7 @@ import ThemedText from '../../components/phone/ThemedText';
 import Touchable from '../../components/phone/Touchable';
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
 import { useToast } from '../../hooks/useOverlay';
-import { playSuccessHaptic } from '../../services/haptics';
+import { playSelectionHaptic } from '../../services/haptics';
 import { getColorPalette } from '../../utils/color';
 import { formatCount } from '../../utils/formatCount';
 import { formatProgress, getMemberProgress, isTaskDone } from '../stars/memberProgress';
@@ -30,7 +30,7 @@ export default function MemberCard({ member, snapshot, today, block }) {
     const streakLabel = `${member.current_streak}-day streak`;
 
     function handleCompleteBlock() {
-        playSuccessHaptic();
+        playSelectionHaptic();
         completeTasks({
             tasks: openTasks,
             memberId: member.id,
@@ -84,7 +84,7 @@ export default function MemberCard({ member, snapshot, today, block }) {
 const styles = StyleSheet.create({
     summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
     labels: { flex: 1 },
-    counters: { gap: SPACING.xs },
+    counters: { alignItems: 'flex-end', gap: SPACING.xs },
     inline: { flexDirection: 'row' },
     action: {
         flexDirection: 'row',

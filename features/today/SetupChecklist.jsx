@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
@@ -7,25 +6,26 @@ import ListGroup from '../../components/phone/ListGroup';
 import ListRow from '../../components/phone/ListRow';
 import SectionLabel from '../../components/phone/SectionLabel';
 import { COLORS } from '../../constants/theme';
-import { useApi } from '../../hooks/useApi';
 import { useUpdateHousehold } from '../../hooks/useUpdateHousehold';
 import { useInvitations } from '../account/useInvitations';
 import { useParents } from '../account/useParents';
+import { useCalendars } from '../calendar/useCalendars';
 import { useTvDevices } from '../devices/useTvDevices';
 
 function useSetupSteps({ routines, photo_count }) {
     const { data: devices = [] } = useTvDevices();
-    const api = useApi();
-    const { data: calendars = [] } = useQuery({
-        queryKey: ['setupCalendars'],
-        queryFn: async ({ signal }) => (await api.GET('/calendars', { signal })).data,
-    });
+    const { data: calendars = [] } = useCalendars();
     const { data: parents = [] } = useParents();
     const { data: invitations = [] } = useInvitations();
     return [
         { title: 'Add routines', icon: 'check-square', href: '/new-routine', isDone: routines.length > 0 },
         { title: 'Pair the TV', icon: 'tv', href: '/pair-tv', isDone: devices.length > 0 },
-        { title: 'Connect a calendar', icon: 'calendar', href: '/calendars', isDone: calendars.length > 0 },
+        {
+            title: 'Connect a calendar',
+            icon: 'calendar',
+            href: '/calendars',
+            isDone: calendars.some((calendar) => calendar.enabled),
+        },
         { title: 'Add photos', icon: 'image', href: '/photos', isDone: photo_count > 0 },
         {
             title: 'Invite a co-parent',

@@ -19,6 +19,8 @@ import { hasPeriodEnded } from './excusedPeriodForm';
 import ExcusedPeriodSheet from './ExcusedPeriodSheet';
 import { useDeleteExcusedPeriod } from './useExcusedPeriodMutations';
 
+const ENDED_PERIOD_WARNING = 'tasks that weren’t ticked then will count as missed, which can end a streak.';
+const PLANNED_PERIOD_WARNING = 'routines will be due as usual from today on.';
 const DATE_PATTERN = 'EEE d MMM';
 
 function formatDateRange({ first_date, last_date }) {
@@ -26,7 +28,7 @@ function formatDateRange({ first_date, last_date }) {
     return first_date === last_date ? firstLabel : `${firstLabel} – ${formatDate(last_date, DATE_PATTERN)}`;
 }
 
-function PeriodGroup({ title, periods, members }) {
+function PeriodGroup({ title, periods, members, today }) {
     const confirm = useConfirm();
     const deletePeriod = useDeleteExcusedPeriod();
     if (periods.length === 0) return null;
@@ -34,7 +36,7 @@ function PeriodGroup({ title, periods, members }) {
     async function handleDelete(period) {
         const isConfirmed = await confirm({
             title: 'Remove these days off?',
-            message: `${formatDateRange(period)}: routines will be due as usual, and a missed day will end a streak.`,
+            message: `${formatDateRange(period)}: ${hasPeriodEnded(period, today) ? ENDED_PERIOD_WARNING : PLANNED_PERIOD_WARNING}`,
             confirmLabel: 'Remove',
             isDestructive: true,
         });
@@ -100,8 +102,14 @@ export default function ExcusedPeriodsScreen() {
                     title="Planned"
                     periods={periods.filter((period) => !hasEnded(period))}
                     members={members}
+                    today={today}
                 />
-                <PeriodGroup title="Earlier" periods={periods.filter(hasEnded).reverse()} members={members} />
+                <PeriodGroup
+                    title="Earlier"
+                    periods={periods.filter(hasEnded).reverse()}
+                    members={members}
+                    today={today}
+                />
             </>
         );
     }

@@ -1,6 +1,6 @@
 import { array, object, string } from 'yup';
 
-import { HISTORY_DAY_COUNT } from '../../../constants/starLimits';
+import { HISTORY_DAY_COUNT } from '../../../constants/limits';
 import { noteSchema } from '../../../utils/fieldSchemas';
 import { addDaysToDate, countDaysBetween } from '../../../utils/localTime';
 

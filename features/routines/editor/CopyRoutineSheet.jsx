@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { array, object } from 'yup';
 
@@ -7,29 +6,17 @@ import FormField from '../../../components/phone/FormField';
 import FormSheet from '../../../components/phone/FormSheet';
 import MemberPicker from '../../../components/phone/MemberPicker';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useToast } from '../../../hooks/useOverlay';
 import { useSnapshot } from '../../../hooks/useSnapshot';
 import { filterMembersById, getRoutineLimitMessage } from '../memberSelection';
-import { copyRoutine } from '../routineBodies';
-import { formatMemberNames } from '../routineLabels';
 import StartDateSheet from '../StartDateSheet';
-import { useCreateRoutines } from '../useRoutineMutations';
-import { useStartDatePrompt } from '../useStartDatePrompt';
+import { useCopyRoutine } from '../useCopyRoutine';
 
 const copySchema = object({ member_ids: array().min(1, 'Choose who gets a copy.') });
 
 export default function CopyRoutineSheet({ routine, onClose }) {
     const snapshot = useSnapshot();
-    const { showToast } = useToast();
-    const { applyStartDates, prompt } = useStartDatePrompt();
-    const createRoutines = useCreateRoutines();
-    const otherMembers = snapshot.members.filter((member) => member.id !== routine.member_id);
-    // The copies keep their ids across attempts, so a retry after a lost answer creates nothing twice.
-    const [copies] = useState(() => otherMembers.map((member) => copyRoutine(routine, member.id)));
-    const members = filterMembersById(
-        otherMembers,
-        copies.map((copy) => copy.member_id),
-    );
+    const { copyToMembers, prompt } = useCopyRoutine(routine);
+    const members = snapshot.members.filter((member) => member.id !== routine.member_id);
     const form = useForm({
         resolver: yupResolver(copySchema),
         defaultValues: { member_ids: members.length === 1 ? [members[0].id] : [] },
@@ -37,15 +24,8 @@ export default function CopyRoutineSheet({ routine, onClose }) {
 
     const handleSubmit = useFormSubmit(form, async ({ member_ids }) => {
         const message = getRoutineLimitMessage(snapshot, member_ids);
-        if (message) {
-            form.setError('member_ids', { message });
-            return;
-        }
-        const routines = await applyStartDates(copies.filter((copy) => member_ids.includes(copy.member_id)));
-        if (!routines) return;
-        await createRoutines.mutateAsync(routines);
-        showToast(`Copied to ${formatMemberNames(filterMembersById(members, member_ids))}.`);
-        onClose();
+        if (message) form.setError('member_ids', { message });
+        else if (await copyToMembers(filterMembersById(members, member_ids))) onClose();
     });
 
     return (
@@ -61,7 +41,7 @@ export default function CopyRoutineSheet({ routine, onClose }) {
                 control={form.control}
                 name="member_ids"
                 label="Copy to"
-                hint={`Each gets their own “${routine.title}” to change as they like.`}
+                hint={`Each gets their own “${routine.title}”, which you can edit separately.`}
                 isMultiple
                 members={members}
             />

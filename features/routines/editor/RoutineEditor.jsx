@@ -26,7 +26,7 @@ export default function RoutineEditor({ initialRoutine }) {
     const confirm = useConfirm();
     const deleteRoutine = useDeleteRoutine();
     const [isCopying, setIsCopying] = useState(false);
-    const { form, storedRoutine, submitForm, leaveScreen, startDatePrompt, conflict } = useRoutineEditor(
+    const { form, storedRoutine, saveDraft, leaveScreen, startDatePrompt, conflict } = useRoutineEditor(
         initialRoutine,
         today,
     );
@@ -45,7 +45,7 @@ export default function RoutineEditor({ initialRoutine }) {
     }
 
     return (
-        <FormScreen title={isNew ? 'New routine' : 'Edit routine'} control={control} onSubmit={submitForm}>
+        <FormScreen title={isNew ? 'New routine' : 'Edit routine'} control={control} onSubmit={saveDraft}>
             <FormTextField
                 control={control}
                 name="title"

@@ -68,11 +68,19 @@ describe('a new routine', () => {
         expect(getCreatedRoutines(server)).toEqual([]);
     });
 
+    test('repeats an error that may be out of view in a toast', async () => {
+        await renderEditor({ path: '/routine' });
+        await typeInField('Name', 'Bedtime');
+
+        await pressControl('Save');
+
+        expect(screen.getAllByText('Add at least one task.')).toHaveLength(2);
+    });
+
     test('"Take turns" creates a pair in opposite weeks', async () => {
         const server = await renderEditor({ path: '/routine?template=dinner-helper' });
-        await pressControl('Take turns', 'radio');
-        await pressControl('Save');
-        expect(screen.getByText('Choose who takes the other weeks.')).toBeVisible();
+        await pressControl(/Repeats/);
+        await pressControl(/Take turns/, 'radio');
 
         fireEvent.press(screen.getAllByRole('radio', { name: 'Theo' }).at(-1));
         await pressControl('Save');
@@ -131,7 +139,9 @@ describe('a stored routine', () => {
 
     test('shows a server error on a task', async () => {
         const fields = { 'tasks.1.title': ['Remove the hidden characters.'] };
-        await renderEditor({ routes: { 'PUT /routines/{id}': createErrorReply(422, 'validation_failed', { fields }) } });
+        await renderEditor({
+            routes: { 'PUT /routines/{id}': createErrorReply(422, 'validation_failed', { fields }) },
+        });
 
         await pressControl('Save');
 

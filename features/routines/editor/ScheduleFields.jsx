@@ -1,9 +1,10 @@
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
-import ChipGroup from '../../../components/phone/ChipGroup';
 import DateField from '../../../components/phone/DateField';
 import FormField from '../../../components/phone/FormField';
+import ListGroup from '../../../components/phone/ListGroup';
 import MemberPicker from '../../../components/phone/MemberPicker';
+import OptionRow from '../../../components/phone/OptionRow';
 import SegmentedControl from '../../../components/phone/SegmentedControl';
 import WeekdayPicker from '../../../components/phone/WeekdayPicker';
 import { addDaysToDate } from '../../../utils/localTime';
@@ -20,9 +21,9 @@ const BLOCK_OPTIONS = BLOCKS.map((block) => ({
 
 const RECURRENCE_OPTIONS = [
     { value: 'weekly', label: 'Every week' },
-    { value: 'biweekly', label: 'Every other week' },
-    { value: 'alternating', label: 'Take turns' },
-    { value: 'once', label: 'Just once' },
+    { value: 'biweekly', label: 'Every other week', subtitle: 'One week on, one week off' },
+    { value: 'alternating', label: 'Take turns', subtitle: 'Two people swap it each week' },
+    { value: 'once', label: 'Just once', subtitle: 'On a date that you choose' },
 ];
 
 function getWeekOptions(today) {
@@ -34,7 +35,9 @@ function getWeekOptions(today) {
 }
 
 export default function ScheduleFields({ control, members, today }) {
-    const [recurrence, memberId] = useWatch({ control, name: ['recurrence', 'member_id'] });
+    const { field: recurrenceField } = useController({ control, name: 'recurrence' });
+    const recurrence = recurrenceField.value;
+    const memberId = useWatch({ control, name: 'member_id' });
     const member = members.find(({ id }) => id === memberId);
     const partners = members.filter(({ id }) => id !== memberId);
     const isAlternating = recurrence === 'alternating';
@@ -62,7 +65,15 @@ export default function ScheduleFields({ control, members, today }) {
                 isLabelHidden
                 options={BLOCK_OPTIONS}
             />
-            <FormField as={ChipGroup} control={control} name="recurrence" label="Repeats" options={recurrenceOptions} />
+            <ListGroup>
+                <OptionRow
+                    icon="repeat"
+                    label="Repeats"
+                    options={recurrenceOptions}
+                    value={recurrence}
+                    onChange={recurrenceField.onChange}
+                />
+            </ListGroup>
             {isAlternating && (
                 <FormField
                     as={MemberPicker}

@@ -16,11 +16,14 @@ import StarPill from '../../stars/StarPill';
 import TaskSheet from './TaskSheet';
 
 function TaskRow({ task, handle, today, onPress }) {
-    const starsLabel = formatCount(task.stars, 'star');
     return (
         <View style={styles.row}>
             {handle}
-            <Touchable aria-label={`${task.title}, ${starsLabel}`} onPress={onPress} style={styles.content}>
+            <Touchable
+                aria-label={`${task.title}, ${formatCount(task.stars, 'star')}`}
+                onPress={onPress}
+                style={styles.content}
+            >
                 <EmojiImage emoji={task.icon} size={32} />
                 <View style={styles.labels}>
                     <ThemedText>{task.title}</ThemedText>

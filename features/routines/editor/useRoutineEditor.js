@@ -12,6 +12,7 @@ import { useCreateRoutines, useReplaceRoutine } from '../useRoutineMutations';
 import { useStartDatePrompt } from '../useStartDatePrompt';
 import { routineSchema, toFormValues, toRoutineBodies } from './routineForm';
 
+const VALIDATED_FIELDS = ['title', 'member_id', 'days', 'partner_id', 'tasks'];
 const CONFLICT_CODES = ['stale_edit', 'not_found'];
 
 /** Holds the editor's form and saves it. `initialRoutine` has no `updated_at` if it is new. */
@@ -64,10 +65,18 @@ export function useRoutineEditor(initialRoutine, today) {
         leaveScreen();
     });
 
+    // Save is in the top bar, so the invalid field may be out of view. An invalid title takes the focus by itself.
+    async function saveDraft() {
+        await submitForm();
+        const [titleError, ...otherErrors] = VALIDATED_FIELDS.map((name) => form.getFieldState(name).error);
+        const message = otherErrors.find((error) => error?.message)?.message;
+        if (message && !titleError) showToast(message, { tone: 'error' });
+    }
+
     function keepDraft() {
         updatedAtRef.current = storedRoutine?.updated_at;
         setHasConflict(false);
-        submitForm();
+        saveDraft();
     }
 
     function loadStoredRoutine() {
@@ -82,5 +91,5 @@ export function useRoutineEditor(initialRoutine, today) {
         onUseStored: loadStoredRoutine,
         onClose: () => setHasConflict(false),
     };
-    return { form, storedRoutine, submitForm, leaveScreen, startDatePrompt: prompt, conflict };
+    return { form, storedRoutine, saveDraft, leaveScreen, startDatePrompt: prompt, conflict };
 }

@@ -6,19 +6,14 @@ import Field from '../../../components/phone/Field';
 import ListGroup from '../../../components/phone/ListGroup';
 import ListRow from '../../../components/phone/ListRow';
 import MemberPicker from '../../../components/phone/MemberPicker';
-import SectionLabel from '../../../components/phone/SectionLabel';
 import SnapshotBoundary from '../../../components/phone/SnapshotBoundary';
 import StackScreen from '../../../components/phone/StackScreen';
 import { useToast } from '../../../hooks/useOverlay';
-import { playSuccessHaptic } from '../../../services/haptics';
 import { navigateBack } from '../../../services/navigation';
 import { filterMembersById, getDefaultMemberIds, getRoutineLimitMessage } from '../memberSelection';
 import NoMembersState from '../NoMembersState';
-import { copyRoutine } from '../routineBodies';
-import { formatMemberNames } from '../routineLabels';
 import StartDateSheet from '../StartDateSheet';
-import { useCreateRoutines } from '../useRoutineMutations';
-import { useStartDatePrompt } from '../useStartDatePrompt';
+import { useCopyRoutine } from '../useCopyRoutine';
 import { ROUTINE_TEMPLATES } from './routineTemplates';
 import TemplateCard from './TemplateCard';
 
@@ -26,29 +21,17 @@ const NO_MEMBER_MESSAGE = 'Choose who the routine is for.';
 
 function TemplateItem({ template, snapshot, members, onCustomize }) {
     const { showToast, showErrorToast } = useToast();
-    const { applyStartDates, prompt } = useStartDatePrompt();
-    const createRoutines = useCreateRoutines();
+    const { copyToMembers, isCopying, prompt } = useCopyRoutine(template);
     const recipients = members.filter(
         (member) =>
             !snapshot.routines.some(({ member_id, title }) => member_id === member.id && title === template.title),
     );
 
-    async function handleAdd() {
+    function handleAdd() {
         const memberIds = recipients.map((member) => member.id);
         const errorMessage = memberIds.length === 0 ? NO_MEMBER_MESSAGE : getRoutineLimitMessage(snapshot, memberIds);
-        if (errorMessage) {
-            showToast(errorMessage, { tone: 'error' });
-            return;
-        }
-        const routines = await applyStartDates(memberIds.map((memberId) => copyRoutine(template, memberId)));
-        if (!routines) return;
-        createRoutines.mutate(routines, {
-            onSuccess() {
-                playSuccessHaptic();
-                showToast(`${template.title} added for ${formatMemberNames(recipients)}.`);
-            },
-            onError: (error) => showErrorToast(error),
-        });
+        if (errorMessage) showToast(errorMessage, { tone: 'error' });
+        else copyToMembers(recipients).catch(showErrorToast);
     }
 
     return (
@@ -56,7 +39,7 @@ function TemplateItem({ template, snapshot, members, onCustomize }) {
             <TemplateCard
                 template={template}
                 isAdded={members.length > 0 && recipients.length === 0}
-                isAdding={createRoutines.isPending}
+                isAdding={isCopying}
                 onAdd={handleAdd}
                 onCustomize={onCustomize}
             />
@@ -89,7 +72,6 @@ function TemplateList({ snapshot, initialMemberId }) {
                     onChange={setMemberIds}
                 />
             </Field>
-            <SectionLabel title="Templates" />
             {ROUTINE_TEMPLATES.map((template) => (
                 <TemplateItem
                     key={template.key}
@@ -106,6 +88,7 @@ export default function TemplatesScreen() {
     return (
         <StackScreen
             title="Add routines"
+            navigation="none"
             action={<Button label="Done" variant="secondary" isCompact onPress={navigateBack} />}
         >
             <SnapshotBoundary>

@@ -59,6 +59,7 @@ export default function DaySheet({ member, day, previousDate, nextDate, today, o
     const snapshot = useSnapshot();
     const { showErrorToast } = useToast();
     const excuseDate = useCreateExcusedPeriod({ onSuccess: () => onExcused(), onError: showErrorToast });
+    const completeTasks = useCompletePastTasks(member.id);
     const date = day.local_date;
 
     const renderTask = ({ item: task }) => (
@@ -70,21 +71,29 @@ export default function DaySheet({ member, day, previousDate, nextDate, today, o
         />
     );
 
-    const excuseButton = getDayStatus(day) === 'missed' && (
-        <Button
-            label="Excuse this day"
-            icon="umbrella"
-            variant="secondary"
-            isLoading={excuseDate.isPending}
-            onPress={() => excuseDate.mutate(createSingleDatePeriod(member.id, date))}
-        />
+    const repairButtons = getDayStatus(day) === 'missed' && (
+        <>
+            <Button
+                label="Mark all done"
+                icon="check"
+                isLoading={completeTasks.isPending}
+                onPress={() => completeTasks.mutate({ date })}
+            />
+            <Button
+                label="Excuse this day"
+                icon="umbrella"
+                variant="secondary"
+                isLoading={excuseDate.isPending}
+                onPress={() => excuseDate.mutate(createSingleDatePeriod(member.id, date))}
+            />
+        </>
     );
 
     return (
         <Sheet
             title={formatRelativeDate(date, today)}
             onClose={onClose}
-            footer={excuseButton}
+            footer={repairButtons}
             isTall
             isScrollable={false}
         >

@@ -4,7 +4,7 @@ import Icon from '../../../components/Icon';
 import Card from '../../../components/phone/Card';
 import ThemedText from '../../../components/phone/ThemedText';
 import Touchable from '../../../components/phone/Touchable';
-import { HISTORY_DAY_COUNT } from '../../../constants/starLimits';
+import { HISTORY_DAY_COUNT } from '../../../constants/limits';
 import { COLORS, SIZES, SPACING } from '../../../constants/theme';
 import { getColorPalette } from '../../../utils/color';
 import { formatDate } from '../../../utils/formatTime';
