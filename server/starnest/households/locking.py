@@ -8,6 +8,7 @@ from uuid import UUID
 from django.db import transaction
 
 from starnest.core.clock import get_current_time
+from starnest.core.database import update_locked_rows
 from starnest.core.errors import NotFound
 from starnest.households.models import Household
 from starnest.households.signals import household_changed, household_locked
@@ -70,12 +71,7 @@ def lock_households(
 def _publish_versions(households: list[Household]) -> None:
     if not households:
         return
-    version_fields = ["version", "full_snapshot_version"]
-    if len(households) == 1:
-        # bulk_update's CASE expressions would triple the cost of this statement.
-        households[0].save(update_fields=version_fields)
-    else:
-        Household.objects.bulk_update(households, version_fields)
+    update_locked_rows(households, ["version", "full_snapshot_version"])
     versions = {household.id: household.version for household in households}
     transaction.on_commit(
         lambda: household_changed.send_robust(sender=Household, versions=versions)
