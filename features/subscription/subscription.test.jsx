@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { createFakeBilling } from '../../dev/fakes/fakeBilling';
@@ -6,6 +6,7 @@ import { buildHousehold, buildMember, buildSnapshot } from '../../test/factories
 import { createErrorReply, startMockServer } from '../../test/mockServer';
 import { renderPhone } from '../../test/renderPhone';
 import { advanceTime, flushRequests } from '../../test/timers';
+import { pressControl } from '../../test/userActions';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(async () => true) }));
 
@@ -55,11 +56,6 @@ async function renderSubscription({ path = '/', billing: billingOverrides, route
     return { server, billing, grantAccess };
 }
 
-async function press(name, role = 'button') {
-    fireEvent.press(screen.getByRole(role, { name }));
-    await flushRequests();
-}
-
 describe('the Paywall', () => {
     test("shows the store's own price and trial length", async () => {
         const offer = {
@@ -84,7 +80,7 @@ describe('the Paywall', () => {
     test('"Start trial" buys for this household and opens Today', async () => {
         const { billing } = await renderSubscription({});
 
-        await press('Start trial');
+        await pressControl('Start trial');
 
         expect(billing.startTrial).toHaveBeenCalledWith('family', buildHousehold().id);
         expect(billing.finishPurchase).toHaveBeenCalledTimes(1);
@@ -94,7 +90,7 @@ describe('the Paywall', () => {
     test('a cancelled purchase shows no error and sends nothing', async () => {
         const { server } = await renderSubscription({ billing: { startTrial: async () => ({ status: 'cancelled' }) } });
 
-        await press('Start trial');
+        await pressControl('Start trial');
 
         expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
         expect(server.getRequests(PURCHASE_ROUTE)).toEqual([]);
@@ -102,7 +98,7 @@ describe('the Paywall', () => {
 
     test('a pending payment is explained, and unlocks the app when it completes', async () => {
         const { billing } = await renderSubscription({ billing: { startTrial: async () => ({ status: 'pending' }) } });
-        await press('Start trial');
+        await pressControl('Start trial');
         expect(screen.getByText(/still waiting for that payment/)).toBeOnTheScreen();
 
         act(() => billing.deliverPurchase());
@@ -115,7 +111,7 @@ describe('the Paywall', () => {
         const routes = { [PURCHASE_ROUTE]: createErrorReply(503, 'store_unavailable') };
         const { billing } = await renderSubscription({ routes });
 
-        await press('Start trial');
+        await pressControl('Start trial');
 
         expect(screen.getByText(/Your purchase is safe/)).toBeOnTheScreen();
         expect(billing.finishPurchase).not.toHaveBeenCalled();
@@ -125,7 +121,7 @@ describe('the Paywall', () => {
         const { billing, grantAccess } = await renderSubscription({});
         grantAccess();
 
-        await press('Start trial');
+        await pressControl('Start trial');
 
         expect(billing.startTrial).not.toHaveBeenCalled();
         expect(screen).toHavePathname('/');
@@ -141,7 +137,7 @@ describe('the Paywall', () => {
     test('Restore unlocks the app', async () => {
         await renderSubscription({ billing: { restore: async () => HELD_PURCHASE } });
 
-        await press('Restore purchase');
+        await pressControl('Restore purchase');
 
         expect(screen).toHavePathname('/');
     });
@@ -149,7 +145,7 @@ describe('the Paywall', () => {
     test('Restore says when the store holds nothing', async () => {
         await renderSubscription({});
 
-        await press('Restore purchase');
+        await pressControl('Restore purchase');
 
         expect(screen.getByText(/no Starnest subscription to restore/)).toBeOnTheScreen();
     });
@@ -158,7 +154,7 @@ describe('the Paywall', () => {
         const routes = { [PURCHASE_ROUTE]: createErrorReply(409, 'purchase_in_use') };
         await renderSubscription({ routes, billing: { restore: async () => HELD_PURCHASE } });
 
-        await press('Restore purchase');
+        await pressControl('Restore purchase');
 
         expect(screen.getByRole('alert')).toHaveTextContent('That subscription belongs to another household.');
     });
@@ -170,7 +166,7 @@ describe('the Paywall', () => {
         expect(screen.getByRole('alert')).toHaveTextContent(/The store isn’t answering/);
 
         getOffer.mockImplementation(createFakeBilling().getOffer);
-        await press('Try again');
+        await pressControl('Try again');
 
         expect(screen.getByRole('button', { name: 'Start trial' })).toBeOnTheScreen();
     });
@@ -178,7 +174,7 @@ describe('the Paywall', () => {
     test("opens the operator's terms", async () => {
         await renderSubscription({});
 
-        await press('Terms', 'link');
+        await pressControl('Terms', 'link');
 
         expect(openURL).toHaveBeenLastCalledWith('https://example.com/terms');
     });
@@ -199,8 +195,8 @@ describe('Settings', () => {
     test("leads the payer to the store's management page", async () => {
         await renderSubscription({ path: '/settings', state: 'active' });
 
-        await press(/^Subscription: Family plan/);
-        await press(/Manage subscription/, 'link');
+        await pressControl(/^Subscription: Family plan/);
+        await pressControl(/Manage subscription/, 'link');
 
         expect(openURL).toHaveBeenLastCalledWith(MANAGE_URL);
     });

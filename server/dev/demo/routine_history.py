@@ -61,10 +61,10 @@ class MemberHistory:
         self.member.save(update_fields=["star_balance"])
 
     def build_completions(self, local_date: date) -> list[Completion]:
-        blocks = {routine.id: routine.block for routine in self.routines}
+        blocks = {task: routine.block for routine in self.routines for task in routine.tasks.all()}
         completions = []
         for task in get_scheduled_tasks(self.routines, local_date):
-            block = blocks[task.routine_id]
+            block = blocks[task]
             jitter = timedelta(minutes=self.random.randrange(6))
             time_of_day = START_TIME_BY_BLOCK[block] + TASK_INTERVAL * task.sort + jitter
             completions.append(

@@ -68,7 +68,7 @@ MISSED_DAY_OFFSETS = [{7, 17, 18, 26}, {3, 8, 13, 20, 21, 27}, {13, 24}]
 SICK_DAY_OFFSET = 11
 
 # The first three are the children's goals, in order.
-REWARDS = [
+REWARDS: list[dict[str, Any]] = [
     {"title": "Movie night", "icon": "🎬", "cost": 90},
     {"title": "Pizza for dinner", "icon": "🍕", "cost": 80},
     {"title": "Trip to the zoo", "icon": "🦒", "cost": 150},

@@ -23,7 +23,7 @@ Row = dict[str, Any]
 RECENT_DAYS_LENGTH = timedelta(days=7)
 COMPLETION_FIELDS = list(CompletionSerializer().fields)
 TASK_FIELDS = list(TaskSerializer().fields)
-ROUTINE_FIELDS = [name for name in RoutineSerializer().fields if name != "tasks"]
+ROUTINE_FIELDS = [name for name in RoutineSerializer().get_fields() if name != "tasks"]
 PERIOD_FIELDS = [name for name in ExcusedPeriodSerializer.Meta.fields if name != "member_ids"]
 
 
