@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import EmojiImage from '../../components/EmojiImage';
-import Button from '../../components/phone/Button';
 import IconButton from '../../components/phone/IconButton';
 import StackScreen from '../../components/phone/StackScreen';
 import ThemedText from '../../components/phone/ThemedText';
@@ -45,12 +44,6 @@ export default function PaywallScreen() {
                 )}
             </View>
             <PurchasePanel />
-            <Button
-                label="Join with an invitation"
-                variant="secondary"
-                isCompact
-                onPress={() => router.push('/join')}
-            />
         </StackScreen>
     );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import Banner from '../../components/phone/Banner';
@@ -74,7 +75,15 @@ export default function PurchasePanel() {
             )}
             {!offer && !blockingQuery.error && <Skeleton count={2} height={SIZES.button + SPACING.md} />}
             <View>
-                <Button label="Restore purchase" variant="text" {...getActionProps('restore')} />
+                <View style={styles.alternatives}>
+                    <Button label="Restore purchase" variant="text" isCompact {...getActionProps('restore')} />
+                    <Button
+                        label="Join with an invitation"
+                        variant="text"
+                        isCompact
+                        onPress={() => router.push('/join')}
+                    />
+                </View>
                 <ThemedText variant="caption" align="center">
                     Renews until you cancel in the store.
                 </ThemedText>
@@ -84,4 +93,7 @@ export default function PurchasePanel() {
     );
 }
 
-const styles = StyleSheet.create({ panel: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+    panel: { gap: SPACING.md },
+    alternatives: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -71,15 +71,15 @@ export default function SubscriptionScreen() {
     const query = useSubscription();
     return (
         <StackScreen title="Subscription" onRefresh={query.refetch}>
-            <SnapshotBoundary>
-                {(snapshot) => (
-                    <QueryBoundary query={query}>
-                        {(subscription) => (
+            <QueryBoundary query={query}>
+                {(subscription) => (
+                    <SnapshotBoundary>
+                        {(snapshot) => (
                             <SubscriptionDetails subscription={subscription} utcOffsets={snapshot.utc_offsets} />
                         )}
-                    </QueryBoundary>
+                    </SnapshotBoundary>
                 )}
-            </SnapshotBoundary>
+            </QueryBoundary>
         </StackScreen>
     );
 }

@@ -7,7 +7,8 @@ from starnest.core.clock import get_current_time
 from starnest.households.models import Household, Member
 from starnest.routines.limits import HISTORY_LENGTH
 from starnest.routines.models import Block, Completion, LedgerEntry, LedgerReason, Source
-from starnest.routines.schedule import get_scheduled_tasks, is_excused
+from starnest.routines.schedule import get_scheduled_task_ids, is_excused
+from starnest.routines.selectors import get_task_schedules
 from starnest.routines.services.day_close import close_dates
 
 START_TIME_BY_BLOCK: dict[str, timedelta] = {
@@ -34,7 +35,8 @@ class MemberHistory:
     def __init__(self, household: Household, member: Member) -> None:
         self.household = household
         self.member = member
-        self.routines = list(member.routines.prefetch_related("tasks"))
+        self.tasks = member.tasks.in_bulk()
+        self.schedules = get_task_schedules(members=[member])[member.id]
         self.excused_periods = list(member.excused_periods.all())
         self.rewards = list(household.rewards.all())
         self.random = random.Random(member.name)
@@ -61,10 +63,10 @@ class MemberHistory:
         self.member.save(update_fields=["star_balance"])
 
     def build_completions(self, local_date: date) -> list[Completion]:
-        blocks = {task: routine.block for routine in self.routines for task in routine.tasks.all()}
+        blocks = {schedule.task_id: schedule.block for schedule in self.schedules}
         completions = []
-        for task in get_scheduled_tasks(self.routines, local_date):
-            block = blocks[task]
+        for task_id in get_scheduled_task_ids(self.schedules, local_date):
+            task, block = self.tasks[task_id], blocks[task_id]
             jitter = timedelta(minutes=self.random.randrange(6))
             time_of_day = START_TIME_BY_BLOCK[block] + TASK_INTERVAL * task.sort + jitter
             completions.append(

@@ -2,40 +2,45 @@
 
 from collections.abc import Iterable
 from datetime import date, timedelta
+from typing import NamedTuple
+from uuid import UUID
 
-from starnest.routines.models import Block, ExcusedPeriod, Recurrence, Routine, Task
+from starnest.routines.models import ExcusedPeriod, Recurrence
 
 BIWEEKLY_CYCLE_DAYS = 14
 DAYS_PER_WEEK = 7
+
+
+class TaskSchedule(NamedTuple):
+    """A task with its routine's schedule. The day close reads too many to build models."""
+
+    task_id: UUID
+    starts_on: date | None
+    block: str
+    active: bool
+    days: int
+    recurrence: str
+    anchor_date: date | None
 
 
 def is_excused(periods: Iterable[ExcusedPeriod], local_date: date) -> bool:
     return any(_is_in_period(period, local_date) for period in periods)
 
 
-def get_scheduled_tasks(routines: Iterable[Routine], local_date: date) -> list[Task]:
-    """Return the tasks that are due on `local_date` unless it is excused, in block order."""
-    scheduled_routines = sorted(
-        (routine for routine in routines if _is_routine_scheduled(routine, local_date)),
-        key=lambda routine: Block.values.index(routine.block),
-    )
-    return [
-        task
-        for routine in scheduled_routines
-        for task in routine.tasks.all()
-        if task.starts_on is None or task.starts_on <= local_date
-    ]
+def get_scheduled_task_ids(schedules: Iterable[TaskSchedule], local_date: date) -> list[UUID]:
+    """Return the tasks that are due on `local_date` unless it is excused."""
+    return [schedule.task_id for schedule in schedules if _is_scheduled(schedule, local_date)]
 
 
-def _is_routine_scheduled(routine: Routine, local_date: date) -> bool:
-    if not routine.active:
+def _is_scheduled(schedule: TaskSchedule, local_date: date) -> bool:
+    if not schedule.active or (schedule.starts_on and local_date < schedule.starts_on):
         return False
-    if routine.recurrence == Recurrence.ONCE:
-        return routine.anchor_date == local_date
-    if not routine.days & (1 << local_date.weekday()):
+    if schedule.recurrence == Recurrence.ONCE:
+        return schedule.anchor_date == local_date
+    if not schedule.days & (1 << local_date.weekday()):
         return False
-    if routine.recurrence == Recurrence.BIWEEKLY and routine.anchor_date:
-        anchor_monday = routine.anchor_date - timedelta(days=routine.anchor_date.weekday())
+    if schedule.recurrence == Recurrence.BIWEEKLY and schedule.anchor_date:
+        anchor_monday = schedule.anchor_date - timedelta(days=schedule.anchor_date.weekday())
         return _is_in_cycle(local_date, first_date=anchor_monday, active_day_count=DAYS_PER_WEEK)
     return True
 

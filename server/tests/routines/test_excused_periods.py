@@ -42,6 +42,15 @@ def test_excusing_a_complete_date_keeps_its_credit(driver, task):
     assert driver.get_streak() == 2
 
 
+def test_period_excuses_each_of_its_members(driver, household, clock):
+    driver.excuse(0, member_ids=[driver.member_id, MemberFactory(household=household).id])
+    clock.advance(days=1)
+
+    members = driver.get_snapshot()["members"]
+
+    assert [member["recent_days"][0]["excused"] for member in members] == [True, True]
+
+
 def test_period_of_a_sibling_excuses_nobody_else(driver, task, household, clock):
     driver.complete_days(task, 1)
     driver.excuse(0, member_ids=[MemberFactory(household=household).id])

@@ -189,6 +189,16 @@ def test_history_lists_30_dates_and_the_snapshot_7(driver, task, clock):
     assert [day["local_date"] for day in driver.get_member()["recent_days"]] == dates[-7:]
 
 
+def test_history_lists_tasks_in_block_order(driver, clock):
+    driver.create_routine(block="evening", tasks=[build_task("Bath"), build_task("Story")])
+    driver.create_routine(block="morning", tasks=[build_task("Breakfast")])
+    clock.advance(days=1)
+
+    titles = [task["title"] for task in driver.get_history()[0]["tasks"]]
+
+    assert titles == ["Breakfast", "Bath", "Story"]
+
+
 def test_history_keeps_the_tasks_of_a_deleted_routine(driver, routine, task):
     driver.complete_days(task, 1)
     driver.phone.delete(f"/routines/{routine['id']}")

@@ -4,13 +4,16 @@ from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Prefetch
-
+from starnest.core.database import update_locked_rows
 from starnest.households.locking import lock_households, record_change
 from starnest.households.models import Household, Member
 from starnest.routines.models import DayRecord
-from starnest.routines.schedule import get_scheduled_tasks, is_excused
-from starnest.routines.selectors import get_completion_keys, get_excused_periods_since
+from starnest.routines.schedule import get_scheduled_task_ids, is_excused
+from starnest.routines.selectors import (
+    get_completion_keys,
+    get_periods_by_member,
+    get_task_schedules,
+)
 from starnest.routines.streaks import DERIVED_FIELDS, Streaks, evaluate_records
 from starnest.subscriptions.models import Subscription
 
@@ -42,18 +45,16 @@ def recompute_records(*, member: Member, first_date: date) -> None:
         completed=get_completion_keys(members=[member], first_date=first_date),
         previous=Streaks(previous.current_streak, previous.best_streak) if previous else Streaks(),
     )
-    DayRecord.objects.bulk_update(records, DERIVED_FIELDS)
+    update_locked_rows(records, DERIVED_FIELDS)
     member.save(update_fields=STREAK_FIELDS)
 
 
 def _close_locked_households(households: list[Household], now: datetime) -> None:
     """Close every ended date of `households`, with a query count that does not grow with them."""
     first_date = min(household.last_closed_date for household in households) + ONE_DAY
-    members = list(
-        Member.objects.filter(household__in=households).prefetch_related(
-            "routines__tasks", Prefetch("excused_periods", get_excused_periods_since(first_date))
-        )
-    )
+    members = list(Member.objects.filter(household__in=households))
+    schedules = get_task_schedules(members=members)
+    periods = get_periods_by_member(members=members, first_date=first_date)
     completed = get_completion_keys(members=members, first_date=first_date)
     subscriptions = Subscription.objects.in_bulk([household.id for household in households])
     ended_dates = {
@@ -65,7 +66,15 @@ def _close_locked_households(households: list[Household], now: datetime) -> None
     changed_members = []
     for member in members:
         member_records = [
-            _build_record(member, local_date, is_interrupted=is_interrupted)
+            DayRecord(
+                member_id=member.id,
+                local_date=local_date,
+                scheduled_task_ids=list(
+                    map(str, get_scheduled_task_ids(schedules[member.id], local_date))
+                ),
+                is_in_excused_period=is_excused(periods[member.id], local_date),
+                is_interrupted=is_interrupted,
+            )
             for local_date, is_interrupted in ended_dates[member.household_id].items()
         ]
         # A member's streaks are those of their latest record.
@@ -76,12 +85,12 @@ def _close_locked_households(households: list[Household], now: datetime) -> None
             member.current_streak, member.best_streak = streaks
             changed_members.append(member)
     DayRecord.objects.bulk_create(records, batch_size=INSERT_BATCH_SIZE)
-    Member.objects.bulk_update(changed_members, STREAK_FIELDS)
+    update_locked_rows(changed_members, STREAK_FIELDS)
 
     for household in households:
         household.set_last_closed_date(household.get_local_date(now) - ONE_DAY)
         record_change(household)
-    Household.objects.bulk_update(households, ["last_closed_date", "next_close_at"])
+    update_locked_rows(households, ["last_closed_date", "next_close_at"])
 
 
 def _get_ended_dates(
@@ -103,15 +112,4 @@ def _is_interrupted(
         return True
     return subscription is not None and subscription.has_lapsed_between(
         household.get_date_start(local_date), household.get_date_start(local_date + ONE_DAY)
-    )
-
-
-def _build_record(member: Member, local_date: date, *, is_interrupted: bool) -> DayRecord:
-    tasks = get_scheduled_tasks(member.routines.all(), local_date)
-    return DayRecord(
-        member=member,
-        local_date=local_date,
-        scheduled_task_ids=[str(task.id) for task in tasks],
-        is_in_excused_period=is_excused(member.excused_periods.all(), local_date),
-        is_interrupted=is_interrupted,
     )
