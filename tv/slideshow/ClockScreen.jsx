@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import SkyGlow from '../../components/SkyGlow';
 import { useHouseholdTime } from '../../hooks/useHouseholdTime';
 import { formatDate } from '../../utils/formatTime';
+import NextEventLine from '../agenda/NextEventLine';
 import TvText from '../components/TvText';
 import { CANVAS, scaleLength } from '../scale';
 import CurrentWeather from '../weather/CurrentWeather';
@@ -23,6 +24,7 @@ function ClockScreen() {
                     <TvText variant="title">{formatDate(date)}</TvText>
                 </View>
                 <CurrentWeather />
+                <NextEventLine />
                 <NextTaskChips style={styles.chips} />
             </BurnInDrift>
         </View>

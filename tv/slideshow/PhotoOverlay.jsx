@@ -6,6 +6,7 @@ import { COLORS } from '../../constants/theme';
 import { useHouseholdTime } from '../../hooks/useHouseholdTime';
 import { applyOpacity } from '../../utils/color';
 import { formatDate } from '../../utils/formatTime';
+import NextEventLine from '../agenda/NextEventLine';
 import TvText from '../components/TvText';
 import { CANVAS, scaleLength } from '../scale';
 import BurnInDrift from './BurnInDrift';
@@ -31,6 +32,7 @@ function PhotoOverlay() {
                             <WeatherLine />
                         </View>
                     </View>
+                    <NextEventLine />
                 </View>
                 <NextTaskChips style={styles.chips} />
             </BurnInDrift>

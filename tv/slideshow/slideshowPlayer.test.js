@@ -1,12 +1,8 @@
+import { buildPhotos } from '../../test/photoFactories';
 import { createSlideshowPlayer, CROSSFADE_MS, LOAD_TIMEOUT_MS, RETRY_DELAY_MS } from './slideshowPlayer';
 
 const INTERVAL_MS = 10_000;
-const LANDSCAPE = { width: 1920, height: 1080 };
-const PORTRAIT = { width: 1080, height: 1920 };
-
-function buildPhotos(count, size = LANDSCAPE, prefix = 'photo') {
-    return Array.from({ length: count }, (_, index) => ({ id: `${prefix}-${index}`, ...size }));
-}
+const PORTRAIT = { prefix: 'portrait', width: 1080, height: 1920 };
 
 /** Starts a player whose preloading images settle after 50 ms, as `getOutcome` says: 'load', 'error' or 'hang'. */
 function startPlayer(photos, getOutcome = () => 'load') {
@@ -32,8 +28,6 @@ function runUntilSlideCount(player, slideCount) {
 function findConsecutiveRepeats(ids) {
     return ids.filter((id, index) => id === ids[index - 1]);
 }
-
-beforeEach(() => jest.useFakeTimers());
 
 test('shows each of 20 photos exactly twice in 40 slides that are interrupted after slide 7', () => {
     const photos = buildPhotos(20);
@@ -86,7 +80,7 @@ test('keeps an only photo on screen until a second one is added', () => {
 
 test('shows 8,640 slides on schedule when every 50th image fails', () => {
     let requestCount = 0;
-    const photos = [...buildPhotos(30), ...buildPhotos(10, PORTRAIT, 'portrait')];
+    const photos = [...buildPhotos(30), ...buildPhotos(10, PORTRAIT)];
     const player = startPlayer(photos, () => (++requestCount % 50 === 0 ? 'error' : 'load'));
 
     jest.advanceTimersByTime(8640 * INTERVAL_MS);
@@ -142,7 +136,7 @@ test.each([
     [9, ['contain', 'cover']],
     [10, ['contain', 'cover', 'pair']],
 ])('with %i photos uses the layouts %j', (photoCount, expectedLayouts) => {
-    const player = startPlayer([...buildPhotos(5, PORTRAIT, 'portrait'), ...buildPhotos(photoCount - 5)]);
+    const player = startPlayer([...buildPhotos(5, PORTRAIT), ...buildPhotos(photoCount - 5)]);
 
     runUntilSlideCount(player, 200);
 

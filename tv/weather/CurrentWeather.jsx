@@ -12,7 +12,7 @@ export default function CurrentWeather() {
 
     const { today, credit } = weather;
     return (
-        <View accessible style={styles.row}>
+        <View accessible testID="current-weather" style={styles.row}>
             <EmojiImage emoji={weather.emoji} size={scaleLength(104)} />
             <TvText variant="display">{weather.temperature}</TvText>
             <View style={styles.details}>

@@ -1,11 +1,22 @@
-"""Draws the demo household's pictures: layered hills under a gradient sky."""
+"""Draws the demo household's pictures: layered hills under a gradient sky.
+
+`python -m dev.demo.landscapes DIRECTORY` writes them to files for the browser tests.
+"""
 
 import io
 import math
 import random
+import sys
+from collections.abc import Iterator
 from dataclasses import dataclass
+from pathlib import Path
 
 from PIL import Image, ImageColor, ImageDraw, ImageOps
+
+PICTURE_COUNT = 12
+LANDSCAPE_SIZE = (1920, 1080)
+PORTRAIT_SIZE = (1080, 1440)
+PORTRAIT_INDEXES = {3, 6, 8, 11}
 
 RIDGE_COUNT = 5
 TREE_COUNT = 14
@@ -32,6 +43,12 @@ PALETTES = [
     Palette("#7FB6D9", "#FCE4EC", "#FFF8F0", "#C9CCEA", "#35507E"),
     Palette("#127C8A", "#F6EBB4", "#FFFDF0", "#86C2A5", "#0B3C49"),
 ]
+
+
+def draw_demo_pictures() -> Iterator[bytes]:
+    for index in range(PICTURE_COUNT):
+        size = PORTRAIT_SIZE if index in PORTRAIT_INDEXES else LANDSCAPE_SIZE
+        yield draw_landscape(size=size, seed=index)
 
 
 def draw_landscape(*, size: tuple[int, int], seed: int) -> bytes:
@@ -103,3 +120,8 @@ def _draw_ridge(
                 [(x - half_width, base), (x + half_width, base), (x, base - tier_height * 1.2)],
                 fill=color,
             )
+
+
+if __name__ == "__main__":
+    for file_index, content in enumerate(draw_demo_pictures(), start=1):
+        Path(sys.argv[1], f"IMG_{file_index:04}.jpg").write_bytes(content)
