@@ -1,10 +1,10 @@
-const { COLOR_PRESETS } = require('../../constants/theme');
 const { createHousehold } = require('../support/api');
 const { test } = require('../support/fixtures');
 const { addPhotos, getDemoFiles, renderImageFile, skipIdleTimeout, WITH_FAKE_TIMERS } = require('../support/photos');
 const { captureTv } = require('../support/screenshots');
 
 const AVATARS = ['🦊', '🐙', '🦄', '🐼', '🐸', '🦁', '🐧', '🐰'];
+const MEMBER_COLORS = ['#FF8A65', '#44C8CA', '#C9A8F0', '#64B5F6'];
 const TASK_ICONS = ['🎒', '🪥', '🥣', '👕'];
 const LONG_TITLE = 'Родительское собрание и школьный концерт в большом актовом зале 学校の発表会';
 const FADE_DURATION_MS = 2000;
@@ -12,7 +12,7 @@ const FADE_DURATION_MS = 2000;
 async function createFamily({ childCount = 2, eventTitle = 'School run', ...settings } = {}) {
     const household = await createHousehold({ slide_seconds: 60, ...settings });
     for (const [index, avatar] of AVATARS.slice(0, childCount).entries()) {
-        const { color } = COLOR_PRESETS[index % COLOR_PRESETS.length];
+        const color = MEMBER_COLORS[index % MEMBER_COLORS.length];
         const member = await household.addMember({ name: `Child ${index}`, avatar, color });
         const icons = ['🛏️', TASK_ICONS[index % TASK_ICONS.length]];
         const { tasks } = await household.addRoutine(member, {
