@@ -31,7 +31,7 @@ test('grid, selection and viewer', async ({ household, openPhone }) => {
 test('empty, uploading and failed', async ({ household, openPhone }) => {
     const files = getDemoFiles();
     const phone = await openPhone(household, { path: '/photos' });
-    await expect(phone.getByText('Make the TV a photo frame')).toBeVisible();
+    await expect(phone.getByText('Fill the TV with photos')).toBeVisible();
     await capturePhone(phone, 'photos-empty');
 
     const textFile = {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import ChipGroup from '../../components/phone/ChipGroup';
 import DraftSheet from '../../components/phone/DraftSheet';
 import ListRow from '../../components/phone/ListRow';
+import SegmentedControl from '../../components/phone/SegmentedControl';
 import Stepper from '../../components/phone/Stepper';
 import ThemedText from '../../components/phone/ThemedText';
 import { COLORS } from '../../constants/theme';
@@ -34,7 +34,7 @@ export default function DurationRow({ title, message, icon, unit, presets, value
                                 formatValue={formatValue}
                                 onChange={setDraft}
                             />
-                            <ChipGroup label={title} options={options} value={draft} onChange={setDraft} />
+                            <SegmentedControl label={title} options={options} value={draft} onChange={setDraft} />
                         </>
                     )}
                 </DraftSheet>

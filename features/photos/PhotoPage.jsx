@@ -22,7 +22,8 @@ export default function PhotoPage({ photoId, label, style }) {
             ) : (
                 <PhotoImage
                     photoId={photoId}
-                    alt={label}
+                    accessible
+                    accessibilityLabel={label}
                     contentFit="contain"
                     transition={MOTION.fadeMs}
                     onLoad={() => setStatus('loaded')}

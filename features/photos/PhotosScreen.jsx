@@ -31,7 +31,7 @@ export default function PhotosScreen() {
         return (
             <EmptyState
                 emoji="🖼️"
-                title="Make the TV a photo frame"
+                title="Fill the TV with photos"
                 message="Add your favourites, and they’ll play whenever nobody is using the remote."
                 actionLabel="Choose photos"
                 onAction={pickPhotos}

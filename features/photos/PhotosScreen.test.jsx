@@ -9,6 +9,7 @@ import { createErrorReply } from '../../test/mockServer';
 import { buildPhotos } from '../../test/photoFactories';
 import { renderPhone } from '../../test/renderPhone';
 import { advanceTime, flushRequests } from '../../test/timers';
+import { pressControl } from '../../test/userActions';
 
 jest.mock('expo-image-picker', () => ({
     requestMediaLibraryPermissionsAsync: jest.fn(),
@@ -33,11 +34,6 @@ function mockDecodedSize(size) {
         }),
     });
     ImageManipulator.manipulate.mockImplementation(() => createContext());
-}
-
-async function pressButton(name) {
-    await user.press(screen.getByRole('button', { name }));
-    await flushRequests();
 }
 
 /** Renders the Photos tab. Each native upload stays open in `uploads` until the test settles it. */
@@ -74,7 +70,7 @@ async function choosePhotos(...assetOverrides) {
         ...overrides,
     }));
     ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
-    await pressButton('Add photos');
+    await pressControl('Add photos');
 }
 
 beforeEach(() => {
@@ -98,9 +94,9 @@ describe('grid', () => {
         await advanceTime(5000);
 
         server.routes['GET /photos'] = [];
-        await pressButton('Try again');
+        await pressControl('Try again');
 
-        expect(screen.getByText('Make the TV a photo frame')).toBeOnTheScreen();
+        expect(screen.getByText('Fill the TV with photos')).toBeOnTheScreen();
     });
 });
 
@@ -161,7 +157,7 @@ describe('adding', () => {
         await uploads[0].disconnect();
         await uploads[1].succeed();
 
-        await pressButton('Retry');
+        await pressControl('Retry');
 
         expect(uploads.slice(2)).toMatchObject([{ fields: uploads[0].fields }]);
     });
@@ -173,7 +169,7 @@ describe('adding', () => {
 
         for (const upload of uploads.slice()) await upload.succeed();
         await uploads[3].disconnect();
-        await pressButton('View');
+        await pressControl('View');
 
         expect(screen.getByText('3 of 500 photos')).toBeOnTheScreen();
     });
@@ -182,10 +178,10 @@ describe('adding', () => {
         const { uploads } = await renderPhotos();
         await choosePhotos({}, {}, {}, {});
 
-        await pressButton('Stop');
+        await pressControl('Stop');
 
         expect(uploads.map((upload) => upload.signal.aborted)).toEqual([true, true, true]);
-        expect(screen.getByText('Make the TV a photo frame')).toBeOnTheScreen();
+        expect(screen.getByText('Fill the TV with photos')).toBeOnTheScreen();
     });
 
     test('stops when the session ends', async () => {
@@ -201,7 +197,7 @@ describe('adding', () => {
         await renderPhotos({ photos: buildPhotos(498) });
 
         await choosePhotos({}, {});
-        await pressButton('Add photos');
+        await pressControl('Add photos');
 
         expect(ImagePicker.launchImageLibraryAsync.mock.calls).toMatchObject([[{ selectionLimit: 2 }]]);
         expect(screen.getByText(/You have 500 photos/)).toBeOnTheScreen();
@@ -216,7 +212,7 @@ describe('adding', () => {
         await renderPhotos();
 
         await choosePhotos();
-        await pressButton('Open settings');
+        await pressControl('Open settings');
 
         expect(screen.getByText(message)).toBeOnTheScreen();
         expect(openSettings).toHaveBeenCalledTimes(1);
@@ -228,8 +224,8 @@ describe('deleting', () => {
     async function deleteFirstAndThirdPhoto() {
         await user.longPress(screen.getByRole('button', { name: 'Photo 1' }));
         await user.press(screen.getByRole('checkbox', { name: 'Photo 3' }));
-        await pressButton('Delete');
-        await pressButton('Delete photos');
+        await pressControl('Delete');
+        await pressControl('Delete photos');
     }
 
     test('removes the selected photos after confirmation', async () => {
@@ -258,7 +254,7 @@ describe('deleting', () => {
 describe('viewer', () => {
     test('deletes the photo that was swiped to, and then shows its neighbour', async () => {
         const { server } = await renderPhotos({ photos: buildPhotos(3) });
-        await pressButton('Photo 2');
+        await pressControl('Photo 2');
         expect(screen.getByText('2 of 3')).toBeOnTheScreen();
 
         const contentOffset = { x: 2 * Dimensions.get('window').width, y: 0 };
@@ -266,8 +262,8 @@ describe('viewer', () => {
         fireEvent.scroll(screen.getByTestId('photo-pager'), {
             nativeEvent: { contentOffset, contentSize: size, layoutMeasurement: size },
         });
-        await pressButton('Delete');
-        await pressButton('Delete photo');
+        await pressControl('Delete');
+        await pressControl('Delete photo');
 
         expect(server.getRequests('POST /photos/batch-delete')).toMatchObject([{ body: { photo_ids: ['photo-2'] } }]);
         expect(screen.getByText('2 of 2')).toBeOnTheScreen();
@@ -289,22 +285,22 @@ describe('slideshow settings', () => {
         ['Show each photo for', '60 s', { slide_seconds: 59 }],
     ])('"%s" goes up to %s in steps of one', async (title, maximum, expectedBody) => {
         const server = await renderSettings();
-        await pressButton(new RegExp(title));
+        await pressControl(new RegExp(title));
 
         await user.press(screen.getByRole('radio', { name: maximum }));
         expect(screen.getByRole('button', { name: 'Increase time' })).toBeDisabled();
-        await pressButton('Decrease time');
-        await pressButton('Done');
+        await pressControl('Decrease time');
+        await pressControl('Done');
 
         expect(server.getRequests('PATCH /household')).toMatchObject([{ body: expectedBody }]);
     });
 
     test('night hours are off until a parent turns them on', async () => {
         await renderSettings();
-        await pressButton(/Night hours.*Off/);
+        await pressControl(/Night hours.*Off/);
 
         await user.press(screen.getByRole('switch', { name: 'Dim the TV at night' }));
-        await pressButton('Save');
+        await pressControl('Save');
 
         expect(screen.getByRole('button', { name: /Night hours.*22:00 – 6:00/ })).toBeOnTheScreen();
     });

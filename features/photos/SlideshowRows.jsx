@@ -8,8 +8,8 @@ import { parseTimeOfDay } from '../../utils/timeOfDay';
 import DurationRow from './DurationRow';
 import NightHoursSheet from './NightHoursSheet';
 
-const IDLE_MINUTE_PRESETS = [1, 2, 5, 10, 15, 30];
-const SLIDE_SECOND_PRESETS = [5, 10, 15, 20, 30, 60];
+const IDLE_MINUTE_PRESETS = [1, 5, 15, 30];
+const SLIDE_SECOND_PRESETS = [5, 10, 30, 60];
 
 function formatNightHours(household) {
     if (!household.night_hours_enabled) return 'Off';

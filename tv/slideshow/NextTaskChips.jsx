@@ -10,6 +10,9 @@ import { findActiveCompletion, getBlockAt, getDueTasks } from '../../utils/sched
 import { useQueuedSnapshot } from '../completion-queue/useQueuedSnapshot';
 import { scaleLength } from '../scale';
 
+// More chips than this are drawn smaller, so that those of 20 children still fit on the screen.
+const MAX_FULL_SIZE_CHIPS = 8;
+
 /** Returns `{ member, task, progress }` for each child with an open task in `block`. */
 function getNextTasks(snapshot, date, block) {
     const children = snapshot.members.filter((member) => member.role === 'child');
@@ -24,19 +27,21 @@ function getNextTasks(snapshot, date, block) {
 export default function NextTaskChips({ style }) {
     const snapshot = useQueuedSnapshot();
     const { date, block } = useHouseholdTime((time) => ({ date: time.date, block: getBlockAt(time.minuteOfDay) }));
+    const nextTasks = getNextTasks(snapshot, date, block);
+    const avatarSize = scaleLength(nextTasks.length > MAX_FULL_SIZE_CHIPS ? 44 : 88);
 
     return (
         <View style={[styles.list, style]}>
-            {getNextTasks(snapshot, date, block).map(({ member, task, progress }) => (
+            {nextTasks.map(({ member, task, progress }) => (
                 <View
                     key={member.id}
                     accessible
                     aria-label={`Next for ${member.name}: ${task.title}`}
                     style={styles.chip}
                 >
-                    <MemberAvatar member={member} size={scaleLength(88)} progress={progress} />
-                    <Icon name="chevron-right" size={scaleLength(28)} color={COLORS.textSecondary} />
-                    <EmojiImage emoji={task.icon} size={scaleLength(64)} />
+                    <MemberAvatar member={member} size={avatarSize} progress={progress} />
+                    <Icon name="chevron-right" size={avatarSize * 0.32} color={COLORS.textSecondary} />
+                    <EmojiImage emoji={task.icon} size={avatarSize * 0.73} />
                 </View>
             ))}
         </View>
