@@ -5,6 +5,7 @@ const {
     getDemoFiles,
     getVisiblePhotoId,
     skipIdleTimeout,
+    waitForPreloadedSlide,
     WITH_FAKE_TIMERS,
 } = require('../support/photos');
 
@@ -22,12 +23,13 @@ test('an idle TV shows the clock and weather, then rotates two uploaded photos',
     const firstId = await getVisiblePhotoId(tv);
     const { id: secondId } = (await household.request('GET', '/photos')).find((photo) => photo.id !== firstId);
 
+    await waitForPreloadedSlide(tv);
     await tv.clock.fastForward(20_000);
-    await expect(tv.getByTestId('preloading-slide').locator('img')).toBeAttached();
     expect(await getVisiblePhotoId(tv)).toBe(firstId);
 
     await tv.clock.fastForward(40_000);
     await expect.poll(() => getVisiblePhotoId(tv)).toBe(secondId);
+    await waitForPreloadedSlide(tv);
     await tv.clock.fastForward(60_000);
     await expect.poll(() => getVisiblePhotoId(tv)).toBe(firstId);
 });

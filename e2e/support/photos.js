@@ -73,6 +73,14 @@ function getVisiblePhotoId(tv) {
     });
 }
 
+function waitForPreloadedSlide(tv) {
+    const isLoaded = () => {
+        const photos = [...document.querySelectorAll('[data-testid="preloading-slide"] [data-testid^="slide-photo-"]')];
+        return photos.length > 0 && photos.every((photo) => photo.querySelector('img')?.complete);
+    };
+    return tv.waitForFunction(isLoaded, null, { polling: 5 });
+}
+
 module.exports = {
     WITH_FAKE_TIMERS,
     addPhotos,
@@ -82,4 +90,5 @@ module.exports = {
     getVisiblePhotoId,
     renderImageFile,
     skipIdleTimeout,
+    waitForPreloadedSlide,
 };

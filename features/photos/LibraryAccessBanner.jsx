@@ -1,4 +1,4 @@
-import * as Linking from 'expo-linking';
+import { openSettings } from 'expo-linking';
 
 import Banner from '../../components/phone/Banner';
 
@@ -15,5 +15,5 @@ const NOTICE_BY_ACCESS = {
 
 export default function LibraryAccessBanner({ libraryAccess }) {
     const notice = NOTICE_BY_ACCESS[libraryAccess];
-    return notice ? <Banner {...notice} actionLabel="Open settings" onAction={Linking.openSettings} /> : null;
+    return notice ? <Banner {...notice} actionLabel="Open settings" onAction={openSettings} /> : null;
 }

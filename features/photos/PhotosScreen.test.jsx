@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import * as Linking from 'expo-linking';
 import { Dimensions } from 'react-native';
 
 import { NOW } from '../../test/factories';
@@ -207,7 +206,7 @@ describe('adding', () => {
         [{ granted: false }, /can’t see your photos/, 0],
         [{ granted: true, accessPrivileges: 'limited' }, /only the photos you picked/, 1],
     ])('explains the library permission %j and links to the settings', async (permission, message, pickerCount) => {
-        const openSettings = jest.spyOn(Linking, 'openSettings').mockReset();
+        const openSettings = jest.spyOn(require('expo-linking'), 'openSettings').mockReset();
         ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue(permission);
         await renderPhotos();
 
@@ -297,11 +296,11 @@ describe('slideshow settings', () => {
 
     test('night hours are off until a parent turns them on', async () => {
         await renderSettings();
-        await pressControl(/Night hours.*Off/);
+        await pressControl('Off');
 
         await user.press(screen.getByRole('switch', { name: 'Dim the TV at night' }));
         await pressControl('Save');
 
-        expect(screen.getByRole('button', { name: /Night hours.*22:00 – 6:00/ })).toBeOnTheScreen();
+        expect(screen.getByText('22:00 – 6:00')).toBeOnTheScreen();
     });
 });

@@ -1,4 +1,4 @@
-import * as Linking from 'expo-linking';
+import { openURL } from 'expo-linking';
 import { StyleSheet, View } from 'react-native';
 
 import EmojiImage from '../../components/EmojiImage';
@@ -13,7 +13,7 @@ import { useSnapshot } from '../../hooks/useSnapshot';
 import { formatRelativeDate } from '../../utils/formatTime';
 
 function ProviderCredit({ text, url }) {
-    if (url) return <Button role="link" variant="text" isCompact label={text} onPress={() => Linking.openURL(url)} />;
+    if (url) return <Button role="link" variant="text" isCompact label={text} onPress={() => openURL(url)} />;
     return (
         <ThemedText variant="caption" align="center">
             {text}

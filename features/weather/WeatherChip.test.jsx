@@ -1,11 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
+import { screen } from '@testing-library/react-native';
 
 import { buildSnapshot } from '../../test/factories';
 import { renderPhone } from '../../test/renderPhone';
+import { pressControl } from '../../test/userActions';
 import { buildWeather } from '../../test/weatherFactories';
-
-const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
 
 function renderToday(weatherOverrides) {
     return renderPhone({ snapshot: buildSnapshot({ weather: buildWeather(weatherOverrides) }) });
@@ -24,17 +22,17 @@ test.each([
 test('the chip opens the forecast', async () => {
     await renderToday();
 
-    await user.press(screen.getByRole('button', { name: /^Weather/ }));
+    await pressControl(/^Weather/);
 
     expect(screen.getByLabelText('High 9°, low 4°')).toBeOnTheScreen();
 });
 
 test('the credit links to the provider', async () => {
-    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const openURL = jest.spyOn(require('expo-linking'), 'openURL').mockResolvedValue(true);
     await renderToday({ credit: { text: 'Example Weather', url: 'https://weather.example/' } });
 
-    await user.press(screen.getByRole('button', { name: /^Weather/ }));
-    await user.press(screen.getByRole('link', { name: 'Example Weather' }));
+    await pressControl(/^Weather/);
+    await pressControl('Example Weather', 'link');
 
     expect(openURL).toHaveBeenCalledWith('https://weather.example/');
 });
