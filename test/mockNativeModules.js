@@ -7,3 +7,16 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));
+// The router's testing library swaps Reanimated for this module, which lacks what the sortable lists use.
+jest.mock('react-native-reanimated/mock', () => {
+    const reanimated = jest.requireActual('react-native-reanimated');
+    // The mocked ScrollView has no native view to observe.
+    const useScrollOffset = () => ({ value: 0 });
+    return {
+        __esModule: true,
+        ...reanimated,
+        default: { ...reanimated.default },
+        useScrollOffset,
+        useScrollViewOffset: useScrollOffset,
+    };
+});

@@ -6,15 +6,6 @@ import { startMockServer } from './mockServer';
 import { createTestServices } from './services';
 import { flushRequests } from './timers';
 
-// The router's testing library installs a partial Reanimated mock, which lacks what the sortable lists use.
-jest.doMock('react-native-reanimated', () => ({
-    __esModule: true,
-    ...jest.requireActual('react-native-reanimated'),
-    // The mocked ScrollView has no native view to observe.
-    useScrollOffset: () => ({ value: 0 }),
-    useScrollViewOffset: () => ({ value: 0 }),
-}));
-
 /**
  * Renders the whole phone app at `path` against a mock server, on fake timers.
  * `token: null` starts signed out. The other options are those of startMockServer().
