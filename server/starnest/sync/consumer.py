@@ -3,13 +3,16 @@
 import asyncio
 import logging
 import time
-from typing import Any
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from typing import Any, TypeVar
 from uuid import UUID
 
 import orjson
-from channels.db import database_sync_to_async
+from asgiref.sync import sync_to_async
+from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncWebsocketConsumer
-from django.db import OperationalError
+from django.db import OperationalError, connection
 from redis import RedisError
 
 from starnest.accounts.authentication import AccountTokenAuthentication
@@ -32,20 +35,33 @@ CLOSE_HOUSEHOLD_REQUIRED = 4403
 CLOSE_AUTHENTICATION_TIMEOUT = 4408
 
 
-@database_sync_to_async
+ResultT = TypeVar("ResultT")
+
+# Few enough threads that a storm of reconnects leaves most of the connection pool to requests.
+query_executor = ThreadPoolExecutor(max_workers=3)
+
+
+async def run_query(query: Callable[..., ResultT], *arguments: object) -> ResultT:
+    def run_and_release() -> ResultT:
+        try:
+            return query(*arguments)
+        finally:
+            connection.close()
+
+    return await sync_to_async(run_and_release, thread_sensitive=False, executor=query_executor)()
+
+
 def authenticate_device(token: object) -> tuple[UUID, UUID]:
     """Return the device id and the household id of `token`."""
     if not isinstance(token, str):
         raise NotAuthenticated
-    caller, device = TvTokenAuthentication().authenticate_credentials(
-        token
-    ) or AccountTokenAuthentication().authenticate_credentials(token)
+    tv_credentials = TvTokenAuthentication().authenticate_credentials(token)
+    caller, device = tv_credentials or AccountTokenAuthentication().authenticate_credentials(token)
     if caller.household_id is None:
         raise HouseholdRequired
     return device.id, caller.household_id
 
 
-@database_sync_to_async
 def read_version(household_id: UUID) -> int | None:
     return Household.objects.filter(id=household_id).values_list("version", flat=True).first()
 
@@ -69,6 +85,11 @@ class VersionConsumer(AsyncWebsocketConsumer):
             await self.close_once(CLOSE_TRY_AGAIN_LATER)
         finally:
             self.cancel_timeout()
+
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base class first closes old connections on one thread that all sockets share, which
+        # costs more than a heartbeat itself. run_query leaves none to close.
+        await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
         await self.accept()
@@ -96,7 +117,7 @@ class VersionConsumer(AsyncWebsocketConsumer):
     async def subscribe(self, token: object) -> None:
         self.cancel_timeout()
         try:
-            device_id, household_id = await authenticate_device(token)
+            device_id, household_id = await run_query(authenticate_device, token)
         except NotAuthenticated:
             await self.close_once(CLOSE_NOT_AUTHENTICATED)
         except HouseholdRequired:
@@ -104,7 +125,7 @@ class VersionConsumer(AsyncWebsocketConsumer):
         else:
             await self.join_group(get_group_name(device_id))
             # Read after joining, so that no write falls between this version and the first push.
-            await self.send_message({"version": await read_version(household_id)})
+            await self.send_message({"version": await run_query(read_version, household_id)})
 
     async def forward_push(self, event: dict[str, Any]) -> None:
         if event["message"] == REVOKED_MESSAGE:
