@@ -2,10 +2,9 @@ import gc
 import os
 from importlib import import_module
 
-from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.routing import ProtocolTypeRouter
 from django.conf import settings
 from django.core.asgi import get_asgi_application
-from django.urls import path, re_path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 django_application = get_asgi_application()
@@ -13,14 +12,12 @@ django_application = get_asgi_application()
 # These modules load models, so Django has to be set up first.
 from starnest.core.body_limit import BodyLimitMiddleware  # noqa: E402
 from starnest.core.thread_reuse import ThreadReuseMiddleware  # noqa: E402
-from starnest.sync.consumer import VersionConsumer, refuse_socket  # noqa: E402
-
-socket_routes = [path("ws", VersionConsumer.as_asgi()), re_path("", refuse_socket)]
+from starnest.sync.consumer import VersionConsumer  # noqa: E402
 
 application = ProtocolTypeRouter(
     {
         "http": BodyLimitMiddleware(ThreadReuseMiddleware(django_application)),
-        "websocket": URLRouter(socket_routes),
+        "websocket": VersionConsumer.as_asgi(),
     }
 )
 

@@ -31,7 +31,8 @@ async def run_schedule() -> None:
     while True:
         await asyncio.sleep(POLL_INTERVAL_SECONDS)
         for name, entry in settings.CELERY_BEAT_SCHEDULE.items():
-            if maybe_schedule(entry["schedule"]).is_due(last_run_times[name]).is_due:
+            schedule: Any = maybe_schedule(entry["schedule"])
+            if schedule.is_due(last_run_times[name]).is_due:
                 last_run_times[name] = get_system_time()
                 try:
                     await run_task_in_thread(entry["task"])

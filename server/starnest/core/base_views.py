@@ -1,4 +1,5 @@
-from typing import TYPE_CHECKING, cast
+from collections.abc import Sequence
+from typing import TYPE_CHECKING, Any, cast
 
 from rest_framework.views import APIView
 
@@ -18,7 +19,7 @@ class PublicView(APIView):
 class AccountView(APIView):
     """For a signed-in parent, with or without a household."""
 
-    permission_classes = (IsParent,)
+    permission_classes: Sequence[Any] = (IsParent,)
 
     @property
     def account(self) -> "Account":

@@ -13,7 +13,7 @@ class BaseModel(models.Model):
         abstract = True
 
 
-class CiphertextField(models.TextField):  # type: ignore[type-arg]
+class CiphertextField(models.TextField):
     """Holds the output of encrypt_text. `manage.py rotate_encryption_key` re-encrypts it."""
 
 

@@ -24,6 +24,7 @@ from starnest.sync.push import REVOKED_MESSAGE, get_group_name
 
 logger = logging.getLogger(__name__)
 
+SOCKET_PATH = "/ws"
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 # The channel layer silently drops a group member after 24 hours.
 GROUP_RENEWAL_INTERVAL_SECONDS = 3600
@@ -66,10 +67,6 @@ def read_version(household_id: UUID) -> int | None:
     return Household.objects.filter(id=household_id).values_list("version", flat=True).first()
 
 
-async def refuse_socket(scope: Any, receive: Any, send: Any) -> None:
-    await send({"type": "websocket.close"})
-
-
 class VersionConsumer(AsyncWebsocketConsumer):
     group_name: str | None = None
     group_joined_at = 0.0
@@ -92,6 +89,9 @@ class VersionConsumer(AsyncWebsocketConsumer):
         await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
+        if self.scope["path"] != SOCKET_PATH:
+            await self.close()
+            return
         await self.accept()
         self.timeout_task = asyncio.create_task(self.close_after_timeout())
 

@@ -132,6 +132,15 @@ async def test_an_account_without_a_household_is_refused(open_socket, new_accoun
     assert await receive_close_code(await open_socket({"token": new_account_client.token})) == 4403
 
 
+async def test_another_path_is_refused():
+    socket = WebsocketCommunicator(application, "/sync")
+
+    is_accepted, _ = await socket.connect(TIMEOUT_SECONDS)
+    await socket.disconnect(timeout=TIMEOUT_SECONDS)
+
+    assert not is_accepted
+
+
 async def test_a_silent_socket_is_closed(open_socket, monkeypatch):
     monkeypatch.setattr(consumer, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
 
