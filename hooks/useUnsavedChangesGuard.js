@@ -23,7 +23,9 @@ export function useUnsavedChangesGuard(isDirty) {
     const isLeaveAllowedRef = useRef(false);
 
     usePreventRemove(isDirty, async ({ data }) => {
-        if (isLeaveAllowedRef.current || (await confirm(DISCARD_CONFIRMATION))) navigation.dispatch(data.action);
+        const canLeave = isLeaveAllowedRef.current || (await confirm(DISCARD_CONFIRMATION));
+        // dispatch() defaults `source` to this route, and the root navigator ignores an action from a nested route.
+        if (canLeave) navigation.dispatch({ source: undefined, ...data.action });
     });
 
     return function leaveScreen(navigate = navigateBack) {
