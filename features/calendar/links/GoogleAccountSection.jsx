@@ -19,7 +19,7 @@ export default function GoogleAccountSection({ account, links, onEdit }) {
         const isConfirmed = await confirm({
             title: 'Disconnect this Google account?',
             message: `The events of ${account.email} leave Starnest and the TV. Nothing changes in Google Calendar.`,
-            confirmLabel: 'Disconnect',
+            confirmLabel: 'Disconnect account',
             isDestructive: true,
         });
         if (isConfirmed) disconnect.mutate();
