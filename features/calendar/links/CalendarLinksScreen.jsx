@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import Banner from '../../../components/phone/Banner';
 import EmptyState from '../../../components/phone/EmptyState';
@@ -36,7 +37,7 @@ function CalendarSections({ links, googleAccounts }) {
                     emoji="🔗"
                     title="Bring your calendars"
                     message="Their events appear here and on the TV, and stay up to date by themselves."
-                    style={{ flexGrow: 0 }}
+                    style={styles.emptyState}
                 />
             )}
             {googleAccounts.map((account) => (
@@ -96,3 +97,7 @@ export default function CalendarLinksScreen() {
         </StackScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    emptyState: { flexGrow: 0 },
+});

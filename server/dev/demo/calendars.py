@@ -33,7 +33,7 @@ def build_school_feed() -> bytes:
         event.add("DTSTART", start)
         event.add("RRULE", {"FREQ": "WEEKLY", "INTERVAL": interval})
         calendar.add_component(event)
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())
 
 
 def seed_calendars(household: Household, members: list[Member]) -> None:

@@ -9,6 +9,8 @@ from zoneinfo import ZoneInfo
 AGENDA_DAY_COUNT = 15
 MAX_IMPORTED_TITLE_LENGTH = 200
 MAX_IMPORTED_OCCURRENCES = 2000
+MIN_YEAR = 1900
+MAX_YEAR = 2200
 PRIVATE_TITLE = "Busy"
 FALLBACK_TITLE = "Untitled event"
 ONE_DAY = timedelta(days=1)
@@ -73,6 +75,9 @@ def build_occurrence(
     *, uid: str, title: str, start: date, end: date, is_private: bool, zone: ZoneInfo
 ) -> Occurrence:
     """Normalize a source's values. A naive datetime is wall-clock time in `zone`."""
+    # A time at the edge of datetime's range overflows when the snapshot converts its zone.
+    if not all(MIN_YEAR <= boundary.year <= MAX_YEAR for boundary in (start, end)):
+        raise ValueError(f"start and end must be in the years {MIN_YEAR} to {MAX_YEAR}.")
     if isinstance(start, datetime) or isinstance(end, datetime):
         start, end = _to_utc(start, zone), _to_utc(end, zone)
         end = max(end, start)

@@ -65,13 +65,10 @@ def _list_rule_dates(rule: Rule, first_date: date, last_date: date) -> tuple[dat
 
 
 def get_wall_clock_duration(event: dict[str, Any], zone: ZoneInfo) -> timedelta:
-    duration: timedelta
-    if event["all_day"]:
-        duration = event["end_date"] - event["start_date"]
-    else:
-        # Datetimes in the same zone subtract and add as wall-clock times.
-        duration = event["end"].astimezone(zone) - event["start"].astimezone(zone)
-    return duration
+    # Datetimes in the same zone subtract and add as wall-clock times.
+    start: date = event["start_date"] or event["start"].astimezone(zone)
+    end: date = event["end_date"] or event["end"].astimezone(zone)
+    return end - start
 
 
 def expand_series(event: dict[str, Any], window: DateWindow) -> Iterator[LocalOccurrence]:

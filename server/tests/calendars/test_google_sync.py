@@ -171,9 +171,10 @@ class TestPrivateEvents:
 
 
 class TestFailures:
-    def test_unreadable_event_is_skipped(self, link_google, owner_client):
+    @pytest.mark.parametrize("end", ["2027-13-45", "9999-12-31T23:59:59Z"])
+    def test_unreadable_event_is_skipped(self, link_google, owner_client, end):
         events = link_google(*build_daily_series())
-        events.insert(2, build_google_event("Broken", "2027-13-45"))
+        events.insert(2, build_google_event("Broken", end=end))
 
         assert sync_link(owner_client)["status"] == "ok"
         assert get_event_values(owner_client, "title") == ["Daily"] * 5

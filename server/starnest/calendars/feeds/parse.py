@@ -74,8 +74,8 @@ def _parse_header(header: bytes, *, has_events: bool) -> icalendar.Calendar:
     return components[0]
 
 
-def _parse_event(block: bytes) -> icalendar.Event:
-    event = icalendar.Event.from_ical(block)
+def _parse_event(block: bytes) -> icalendar.Component:
+    event = icalendar.Component.from_ical(block)
     if not isinstance(event.decoded("DTSTART"), date):
         raise ValueError("DTSTART is not a date.")
     for rule in _get_values(event, "RRULE"):
@@ -97,7 +97,7 @@ def _is_private(event: icalendar.Component) -> bool:
 
 
 def _expand_series(
-    events: list[icalendar.Event], default_timezone: str, window: DateWindow
+    events: list[icalendar.Component], default_timezone: str, window: DateWindow
 ) -> Iterator[Occurrence]:
     calendar = icalendar.Calendar()
     if default_timezone:
@@ -121,7 +121,7 @@ def _expand_series(
             yield occurrence
 
 
-def _group_series(blocks: list[bytes]) -> list[list[icalendar.Event]]:
+def _group_series(blocks: list[bytes]) -> list[list[icalendar.Component]]:
     """Group each series with its modified instances. An unreadable event is skipped."""
     events_by_uid = defaultdict(list)
     for block_index, block in enumerate(blocks):
@@ -150,7 +150,7 @@ def _group_series(blocks: list[bytes]) -> list[list[icalendar.Event]]:
 
 def parse_feed(body: bytes, window: DateWindow) -> list[Occurrence]:
     """Return the occurrences in `body` that overlap `window`, skipping unreadable events."""
-    icalendar.use_zoneinfo()
+    icalendar.use_zoneinfo()  # type: ignore[no-untyped-call]
     blocks = EVENT_BLOCK.findall(body)
     header = _parse_header(EVENT_BLOCK.sub(b"", body), has_events=bool(blocks))
     relevant_blocks = [block for block in blocks if not _is_outside_window(block, window)]

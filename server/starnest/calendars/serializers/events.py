@@ -6,7 +6,7 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from starnest.calendars.models import Repeat, Source
-from starnest.calendars.occurrences import build_span
+from starnest.calendars.occurrences import MAX_YEAR, MIN_YEAR, build_span
 from starnest.calendars.recurrence import (
     LONGEST_YEAR,
     find_first_occurrence,
@@ -14,8 +14,6 @@ from starnest.calendars.recurrence import (
 )
 from starnest.core.fields import TITLE_MAX_LENGTH, TextField
 
-MIN_YEAR = 1900
-MAX_YEAR = 2200
 ALL_WEEKDAYS = 127
 MAX_DURATION_BY_REPEAT: dict[str, timedelta] = {
     Repeat.DAILY: timedelta(days=1),
@@ -103,7 +101,7 @@ class EventSerializer(SingleEventSerializer):
         if get_wall_clock_duration(attrs, zone) > MAX_DURATION_BY_REPEAT[attrs["repeat"]]:
             message = "This event is too long to repeat that often."
             raise serializers.ValidationError({"repeat": message})
-        series = attrs | {"excluded_dates": []}
+        series: dict[str, Any] = attrs | {"excluded_dates": []}
         if find_first_occurrence(series, from_date=date.min, zone=zone) is None:
             message = "Choose a last date on or after the first event."
             raise serializers.ValidationError({"repeat_until": message})

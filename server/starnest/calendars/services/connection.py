@@ -48,7 +48,7 @@ AUTHORIZATION_LIFETIME = timedelta(minutes=15)
 
 
 def _get_redirect_uri() -> str:
-    return settings.PUBLIC_URL.rstrip("/") + reverse("google-callback")
+    return f"{settings.PUBLIC_URL.rstrip('/')}{reverse('google-callback')}"
 
 
 def start_authorization(

@@ -102,5 +102,6 @@ def delete_link(*, household_id: UUID, link_id: UUID) -> None:
     with lock_household(household_id) as household:
         link = get_object_or_404(household.calendar_links, pk=link_id)
         link.delete()
-        google_accounts = household.google_accounts.filter(pk=link.google_account_id)
-        delete_grants(google_accounts.exclude(links__enabled=True))
+        if link.google_account_id:
+            google_accounts = household.google_accounts.filter(pk=link.google_account_id)
+            delete_grants(google_accounts.exclude(links__enabled=True))
