@@ -7,6 +7,7 @@ test('one repeat of a new series is changed and another deleted', async ({ house
     const repeats = page.getByRole('button', { name: /^Piano ·/ });
     await getButton(page, 'New event').click();
     await page.getByRole('textbox', { name: 'Title' }).fill('Piano');
+    await page.getByRole('button', { name: /^Repeat/ }).click();
     await page.getByRole('radio', { name: 'Weekly' }).click();
     await getButton(page, 'Save').click();
     await expect(repeats).toHaveCount(3);

@@ -41,11 +41,17 @@ function getAllDayLabels({ firstDate, lastDate }, date) {
     return { isAllDay: true, timeLabel, shortTimeLabel: ALL_DAY_LABEL };
 }
 
+/** Names am or pm once when both times share it: "5:00 – 5:45 pm". */
+function formatRange(startLabel, endLabel) {
+    const [startTime, startPeriod] = startLabel.split(' ');
+    return `${endLabel.endsWith(` ${startPeriod}`) ? startTime : startLabel} – ${endLabel}`;
+}
+
 function getTimedLabels({ firstDate, lastDate, startMinute, endMinute }, date, clockFormat) {
     const startLabel = formatClockTime(startMinute, clockFormat);
     const endLabel = formatClockTime(endMinute, clockFormat);
     if (firstDate === lastDate) {
-        const timeLabel = startMinute === endMinute ? startLabel : `${startLabel} – ${endLabel}`;
+        const timeLabel = startMinute === endMinute ? startLabel : formatRange(startLabel, endLabel);
         return { isAllDay: false, timeLabel, shortTimeLabel: startLabel };
     }
     if (date === firstDate) return { isAllDay: false, timeLabel: `from ${startLabel}`, shortTimeLabel: startLabel };

@@ -80,10 +80,11 @@ describe('timed events', () => {
     });
 
     test.each([
-        [24, '17:00 – 17:45'],
-        [12, '5:00 pm – 5:45 pm'],
-    ])('follow the %i-hour setting', (clockFormat, expectedLabel) => {
-        const events = [buildEvent('Piano', '2027-01-13T17:00', '2027-01-13T17:45')];
+        [24, '17:00', '17:00 – 17:45'],
+        [12, '17:00', '5:00 – 5:45 pm'],
+        [12, '11:00', '11:00 am – 5:45 pm'],
+    ])('follow the %i-hour setting from %s', (clockFormat, startTime, expectedLabel) => {
+        const events = [buildEvent('Piano', `2027-01-13T${startTime}`, '2027-01-13T17:45')];
 
         const [entry] = listEntries(events, { household: buildHousehold({ clock_format: clockFormat }) });
 

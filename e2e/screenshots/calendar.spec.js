@@ -18,6 +18,13 @@ async function captureWhenVisible(page, text, name) {
     await capturePhone(page, name);
 }
 
+/** Scrolls in the smaller viewport, which is captured first. */
+async function scrollToEnd(page) {
+    await page.setViewportSize({ width: 360, height: 740 });
+    await page.mouse.move(180, 370);
+    await page.mouse.wheel(0, 3000);
+}
+
 async function addFamilyEvents(household) {
     const mira = await household.addMember();
     const theo = await household.addMember({ name: 'Theo', color: '#44C8CA', avatar: '🐙' });
@@ -67,11 +74,12 @@ test('agenda and editor', async ({ household, openPhone }) => {
     await getButton(page, 'Edit all repeats').click();
     await captureWhenVisible(page, 'All repeats change.', 'event-editor');
     await page.getByRole('switch', { name: 'Stop on a date' }).click();
-    await page.getByText('Last date').scrollIntoViewIfNeeded();
+    await scrollToEnd(page);
     await captureWhenVisible(page, 'Last date', 'event-editor-repeat');
 
     await page.goto('/');
-    await page.getByText('Swimming lesson').scrollIntoViewIfNeeded();
+    await page.getByText('Swimming lesson').waitFor();
+    await scrollToEnd(page);
     await captureWhenVisible(page, 'Up next', 'today-up-next');
     await page.goto('/calendar');
     await page

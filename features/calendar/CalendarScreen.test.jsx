@@ -34,8 +34,8 @@ function renderCalendar({ path = '/calendar', events = [schoolRun, piano], links
         services: { DatePicker: TextDatePicker },
         routes: {
             'GET /calendars': links,
+            [`GET /events/${piano.id}`]: pianoSeries,
             'GET /events/later': [],
-            'GET /events/{id}': pianoSeries,
             'POST /events': {},
             ...routes,
         },
@@ -146,6 +146,7 @@ describe('editor', () => {
         const getBodies = await startEvent();
 
         await pickDateTime('Start date', '2027-01-15T00:00');
+        await pressControl(/^Repeat/);
         await pressControl('Weekly', 'radio');
         await pressControl('Monday', 'checkbox');
         await pressControl('Save');

@@ -18,7 +18,9 @@ export default function NextEventLine() {
             <TvText variant="lead" numberOfLines={1} style={styles.title}>
                 {entry.event.title}
             </TvText>
-            <TvText variant="lead">{entry.countdown}</TvText>
+            <TvText variant="lead" style={styles.countdown}>
+                {entry.countdown}
+            </TvText>
         </View>
     );
 }
@@ -27,4 +29,5 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: scaleLength(9), flexShrink: 1, maxWidth: '100%' },
     bar: { width: scaleLength(6), height: scaleLength(34), marginRight: scaleLength(6) },
     title: { flexShrink: 1 },
+    countdown: { flexShrink: 0 },
 });

@@ -1,11 +1,14 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
-import ChipGroup from '../../../components/phone/ChipGroup';
 import DateField from '../../../components/phone/DateField';
+import Field from '../../../components/phone/Field';
 import FormField from '../../../components/phone/FormField';
 import ListGroup from '../../../components/phone/ListGroup';
+import OptionRow from '../../../components/phone/OptionRow';
 import ToggleRow from '../../../components/phone/ToggleRow';
 import WeekdayPicker from '../../../components/phone/WeekdayPicker';
+import { SPACING } from '../../../constants/theme';
 import { formatDate } from '../../../utils/formatTime';
 import { addDaysToDate } from '../../../utils/localTime';
 
@@ -29,33 +32,36 @@ function getRepeatHint(repeat, startDate) {
 export default function RepeatFields({ form }) {
     const { control } = form;
     const [repeat, repeatUntil, startDate] = useWatch({ control, name: ['repeat', 'repeat_until', 'start_date'] });
+    const { errors } = useFormState({ control });
+    const setValue = (name, value) => form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
 
     function handleToggleEnd(hasEnd) {
-        const until = hasEnd ? addDaysToDate(startDate, DEFAULT_SERIES_DAY_COUNT) : null;
-        form.setValue('repeat_until', until, { shouldDirty: true });
+        setValue('repeat_until', hasEnd ? addDaysToDate(startDate, DEFAULT_SERIES_DAY_COUNT) : null);
     }
 
     return (
         <>
-            <FormField
-                as={ChipGroup}
-                control={control}
-                name="repeat"
-                label="Repeat"
-                options={REPEAT_OPTIONS}
-                hint={getRepeatHint(repeat, startDate)}
-            />
-            {repeat === 'weekly' && <FormField as={WeekdayPicker} control={control} name="repeat_days" label="On" />}
-            {repeat !== 'never' && (
+            <Field error={errors.repeat?.message} style={styles.group}>
                 <ListGroup>
-                    <ToggleRow
-                        icon="flag"
-                        label="Stop on a date"
-                        value={repeatUntil !== null}
-                        onChange={handleToggleEnd}
+                    <OptionRow
+                        icon="repeat"
+                        label="Repeat"
+                        subtitle={getRepeatHint(repeat, startDate)}
+                        options={REPEAT_OPTIONS}
+                        value={repeat}
+                        onChange={(value) => setValue('repeat', value)}
                     />
+                    {repeat !== 'never' && (
+                        <ToggleRow
+                            icon="flag"
+                            label="Stop on a date"
+                            value={repeatUntil !== null}
+                            onChange={handleToggleEnd}
+                        />
+                    )}
                 </ListGroup>
-            )}
+            </Field>
+            {repeat === 'weekly' && <FormField as={WeekdayPicker} control={control} name="repeat_days" label="On" />}
             {repeat !== 'never' && repeatUntil !== null && (
                 <FormField
                     as={DateField}
@@ -68,3 +74,7 @@ export default function RepeatFields({ form }) {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    group: { marginTop: SPACING.sm },
+});

@@ -15,9 +15,7 @@ export default function AddCalendarGroup({ onAddFeed }) {
             {googleStatus?.is_available && (
                 <ListRow
                     icon="calendar"
-                    title={
-                        googleStatus.accounts.length > 0 ? 'Connect another Google account' : 'Connect Google Calendar'
-                    }
+                    title={googleStatus.accounts.length > 0 ? 'Add a Google account' : 'Connect Google Calendar'}
                     subtitle="Starnest only reads your events"
                     trailing={isConnecting ? <ActivityIndicator color={COLORS.accentText} /> : undefined}
                     onPress={() => connectGoogle()}

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { createURL, parse } from 'expo-linking';
+import { createURL } from 'expo-linking';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
@@ -8,8 +8,6 @@ import { useToast } from '../../../hooks/useOverlay';
 import { useServices } from '../../../hooks/useServices';
 import { CALENDAR_FETCH_TIMEOUT_MS, useCalendarMutation } from '../useCalendars';
 
-const RETURN_PATH = '/calendars';
-
 /** Returns `connectGoogle(googleAccountId?)`, which opens Google's consent page. The id preselects that account. */
 export function useConnectGoogle() {
     const api = useApi();
@@ -17,12 +15,13 @@ export function useConnectGoogle() {
     const { showErrorToast } = useToast();
     const { mutate, isPending } = useMutation({
         async mutationFn(googleAccountId) {
-            const returnUrl = createURL(RETURN_PATH.slice(1));
+            const returnUrl = createURL('calendars');
             const body = { return_url: returnUrl, google_account_id: googleAccountId };
             const { data } = await api.POST('/calendars/google/connect', { body });
             const resultUrl = await openAuthSession(data.consent_url, returnUrl);
-            const completionCode = resultUrl && parse(resultUrl).queryParams.completion_code;
-            if (completionCode) router.navigate({ pathname: RETURN_PATH, params: { completion_code: completionCode } });
+            const completionCode = resultUrl && new URL(resultUrl).searchParams.get('completion_code');
+            if (completionCode)
+                router.navigate({ pathname: '/calendars', params: { completion_code: completionCode } });
         },
         onError: showErrorToast,
     });

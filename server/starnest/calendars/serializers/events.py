@@ -76,7 +76,7 @@ class SingleEventSerializer(serializers.Serializer[Any]):
             start, end = start.astimezone(UTC), end.astimezone(UTC)
         if end < start or (attrs["all_day"] and end == start):
             raise serializers.ValidationError({end_name: "Choose an end after the start."})
-        return attrs | build_span(start, end) | {"timezone": timezone.get_current_timezone_name()}
+        return attrs | build_span(start, end) | {"timezone": str(timezone.get_current_timezone())}
 
 
 class EventSerializer(SingleEventSerializer):
