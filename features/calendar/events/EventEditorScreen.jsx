@@ -23,18 +23,18 @@ export default function EventEditorScreen() {
     const occurrenceDate = parseDateParam(params.occurrence_date);
     const snapshot = useSnapshot();
     const time = useHouseholdTime();
-    const eventQuery = useEventToEdit(id);
+    const { data: event, error, refetch } = useEventToEdit(id);
 
-    if (!snapshot || (id && !eventQuery.data)) {
+    if (!snapshot || (id && !event)) {
         return (
             <StackScreen title={id ? 'Edit event' : 'New event'} navigation="close">
-                <SnapshotBoundary>{() => <QueryBoundary query={eventQuery} />}</SnapshotBoundary>
+                <SnapshotBoundary>{() => <QueryBoundary query={{ error, refetch }} />}</SnapshotBoundary>
             </StackScreen>
         );
     }
 
     const initialValues = id
-        ? getStoredEventValues(eventQuery.data, occurrenceDate)
+        ? getStoredEventValues(event, occurrenceDate)
         : getNewEventValues(parseDateParam(params.date) ?? time.date, time);
     return (
         <EventEditor id={id} occurrenceDate={occurrenceDate} initialValues={initialValues} members={snapshot.members} />

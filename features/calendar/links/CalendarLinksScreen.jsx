@@ -76,9 +76,19 @@ function CalendarSections({ links, googleAccounts }) {
     );
 }
 
+/** Joins both queries into one, in the shape that QueryBoundary takes. */
+function useLinksWithAccounts() {
+    const { data: links, error: linksError, refetch: refetchLinks } = useCalendars();
+    const { data: google, error: googleError, refetch: refetchGoogle } = useGoogleStatus();
+    return {
+        data: links && google && { links, googleAccounts: google.accounts },
+        error: linksError ?? googleError,
+        refetch: () => Promise.all([refetchLinks(), refetchGoogle()]),
+    };
+}
+
 export default function CalendarLinksScreen() {
-    const linksQuery = useCalendars();
-    const googleQuery = useGoogleStatus();
+    const query = useLinksWithAccounts();
     const completion = useGoogleCompletion();
     const syncCalendars = useSyncCalendars();
 
@@ -87,13 +97,7 @@ export default function CalendarLinksScreen() {
             {completion.isPending && <Banner icon="refresh-cw" message="Getting your Google calendars…" />}
             {completion.isSuccess && <Banner tone="success" message="Google Calendar is connected" />}
             {completion.isError && <Banner tone="error" message={getErrorMessage(completion.error)} />}
-            <QueryBoundary query={linksQuery}>
-                {(links) => (
-                    <QueryBoundary query={googleQuery}>
-                        {({ accounts }) => <CalendarSections links={links} googleAccounts={accounts} />}
-                    </QueryBoundary>
-                )}
-            </QueryBoundary>
+            <QueryBoundary query={query}>{(data) => <CalendarSections {...data} />}</QueryBoundary>
         </StackScreen>
     );
 }

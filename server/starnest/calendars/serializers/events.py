@@ -108,5 +108,9 @@ class EventSerializer(SingleEventSerializer):
         return attrs
 
 
+class EventUpdateSerializer(EventSerializer):
+    id = serializers.UUIDField(read_only=True)
+
+
 class OccurrenceKeySerializer(serializers.Serializer[Any]):
     occurrence_date = serializers.DateField(validators=[validate_year])

@@ -55,11 +55,11 @@ def start_authorization(
     *, account: Account, household: Household, return_url: str, google_account_id: UUID | None
 ) -> str:
     """Return the URL of Google's consent page."""
-    if not oauth.is_google_configured():
-        raise GoogleUnavailable("GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET are not set.")
     login_hint = None
     if google_account_id:
         login_hint = get_object_or_404(household.google_accounts, pk=google_account_id).email
+    if not oauth.is_google_configured():
+        raise GoogleUnavailable("GOOGLE_CLIENT_ID and GOOGLE_CLIENT_SECRET are not set.")
 
     state, code_verifier = generate_token(), generate_token()
     GoogleAuthorization.objects.create(

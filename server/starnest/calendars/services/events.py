@@ -40,8 +40,8 @@ def update_event(*, household_id: UUID, event_id: UUID, fields: dict[str, Any]) 
     with lock_household(household_id) as household:
         event = get_object_or_404(household.events, pk=event_id)
         check_member(household, fields)
-        for name in fields.keys() - {"id"}:
-            setattr(event, name, fields[name])
+        for name, value in fields.items():
+            setattr(event, name, value)
         if event.repeat != Repeat.NEVER:
             # A separately edited occurrence that starts to repeat is a series of its own.
             event.series = None

@@ -12,6 +12,7 @@ from starnest.calendars.selectors import list_later_occurrences
 from starnest.calendars.serializers.events import (
     EventOccurrenceSerializer,
     EventSerializer,
+    EventUpdateSerializer,
     OccurrenceKeySerializer,
     SingleEventSerializer,
 )
@@ -49,13 +50,13 @@ class EventView(SubscribedParentView):
     def get(self, request: Request, id: UUID) -> Response:
         return Response(EventSerializer(get_object_or_404(self.household.events, pk=id)).data)
 
-    @extend_schema(request=EventSerializer, responses=EventSerializer)
+    @extend_schema(request=EventUpdateSerializer, responses=EventSerializer)
     def patch(self, request: Request, id: UUID) -> Response:
         stored_values = EventSerializer(get_object_or_404(self.household.events, pk=id)).data
         # The rules span several fields, so the merged event is validated as a whole.
         changes: Any = request.data
         values = {**stored_values, **changes} if isinstance(changes, dict) else changes
-        fields = validate_input(EventSerializer, values)
+        fields = validate_input(EventUpdateSerializer, values)
         event = events.update_event(household_id=self.household.id, event_id=id, fields=fields)
         return Response(EventSerializer(event).data)
 
