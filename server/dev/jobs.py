@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from typing import Any
 
 from celery.schedules import maybe_schedule
 from channels.db import database_sync_to_async
