@@ -27,4 +27,17 @@ async function getLastEmail(address) {
     return { ...email, url: /^http\S+/m.exec(email.body)[0], code: /code[^:\n]*: (\S+)/.exec(email.body)[1] };
 }
 
-module.exports = { getButton, getLastEmail, signIn, signUp };
+/** Presses `buttonName` on the sign-in form and waits for the screen that asks for the code. */
+async function requestEmail(page, address, buttonName) {
+    await page.getByRole('textbox', { name: 'Email' }).fill(address);
+    await getButton(page, buttonName).click();
+    await page.getByText('Check your email').waitFor();
+}
+
+/** Opens the link in the newest email to `address`, and follows its landing page into the app. */
+async function openEmailedLink(page, address) {
+    await page.goto((await getLastEmail(address)).url);
+    await page.getByRole('link', { name: 'Open Starnest' }).click();
+}
+
+module.exports = { getButton, getLastEmail, openEmailedLink, requestEmail, signIn, signUp };
