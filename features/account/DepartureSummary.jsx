@@ -40,7 +40,8 @@ function HandoverList({ coParents }) {
 
 /** Explains what happens to the household of `parents` when `account` leaves it. */
 export default function DepartureSummary({ account, parents }) {
-    const householdName = useSnapshot()?.household.name ?? 'Your household';
+    const householdName = useSnapshot()?.household.name;
+    const householdLabel = householdName ? `household “${householdName}”` : 'household';
     const isHouseholdDeleted = isSoleOwner(parents, account.id);
     const coParents = parents.filter((parent) => parent.id !== account.id);
 
@@ -53,7 +54,7 @@ export default function DepartureSummary({ account, parents }) {
                     <>
                         <ListRow
                             icon="home"
-                            title={`${householdName} is deleted`}
+                            title={`Your ${householdLabel} is deleted`}
                             subtitle="With its members, routines, stars, calendars and photos"
                         />
                         <ListRow icon="tv" title="Its TVs are unpaired" subtitle="They erase what they stored" />
@@ -62,7 +63,7 @@ export default function DepartureSummary({ account, parents }) {
                     <>
                         <ListRow
                             icon="home"
-                            title={`You leave ${householdName}`}
+                            title={`You leave your ${householdLabel}`}
                             subtitle="Its routines, stars and photos stay with the other parents"
                         />
                         <ListRow icon="calendar" title="Your Google calendars are disconnected" />

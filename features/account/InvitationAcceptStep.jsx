@@ -30,7 +30,7 @@ export default function InvitationAcceptStep({ invitation }) {
     const { showToast } = useToast();
 
     function handleJoined() {
-        showToast(`You’ve joined ${householdName}`);
+        showToast(`You’ve joined “${householdName}”`);
         router.dismissTo('/');
     }
 
@@ -58,7 +58,7 @@ export default function InvitationAcceptStep({ invitation }) {
             <EmptyState
                 emoji="🏠"
                 title="You’re in"
-                message={`You’re a parent in ${householdName}.`}
+                message={`You’re a parent in “${householdName}”.`}
                 actionLabel="Continue"
                 onAction={() => router.dismissTo('/')}
             />
@@ -68,7 +68,7 @@ export default function InvitationAcceptStep({ invitation }) {
         <>
             <IllustratedTitle
                 emoji="🏠"
-                title={`Join ${householdName}`}
+                title={`Join “${householdName}”`}
                 message={`${invitation.inviter_email} invited you to be a co-parent.`}
             />
             {token ? (

@@ -1,4 +1,4 @@
-import Button from '../../components/phone/Button';
+import IconButton from '../../components/phone/IconButton';
 import ListGroup from '../../components/phone/ListGroup';
 import ListRow from '../../components/phone/ListRow';
 import SectionLabel from '../../components/phone/SectionLabel';
@@ -37,11 +37,10 @@ export default function InvitationList({ invitations }) {
                             title={title}
                             subtitle={`Expires ${formatDate(expiryDate, 'd MMMM')}`}
                             accessory={
-                                <Button
-                                    label="Withdraw"
-                                    aria-label={`Withdraw invitation: ${title}`}
-                                    variant="text"
-                                    isCompact
+                                <IconButton
+                                    icon="x"
+                                    label={`Withdraw invitation: ${title}`}
+                                    variant="plain"
                                     onPress={() => handleWithdraw(invitation)}
                                 />
                             }

@@ -16,7 +16,7 @@ export default function SignInScreen() {
                 <ThemedText variant="title" role="heading">
                     Starnest
                 </ThemedText>
-                <ThemedText color={COLORS.textSecondary} align="center">
+                <ThemedText color={COLORS.textSecondary} align="center" style={styles.tagline}>
                     Calmer mornings, on the TV you already own.
                 </ThemedText>
             </View>
@@ -28,4 +28,5 @@ export default function SignInScreen() {
 
 const styles = StyleSheet.create({
     brand: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.md },
+    tagline: { fontSize: 15 },
 });
