@@ -1,9 +1,10 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
 import { buildAccount } from '../../test/factories';
 import { createErrorReply, createReply } from '../../test/mockServer';
 import { renderPhone } from '../../test/renderPhone';
+import { flushRequests } from '../../test/timers';
 import { pressControl, typeInField } from '../../test/userActions';
 
 const OWNER = buildAccount();
@@ -45,7 +46,9 @@ describe('Settings', () => {
         server.setReachable(false);
 
         await pressControl('Sign out');
-        await pressControl('Sign out');
+        const [, confirmButton] = screen.getAllByRole('button', { name: 'Sign out' });
+        fireEvent.press(confirmButton);
+        await flushRequests();
 
         expect(screen).toHavePathname('/sign-in');
     });

@@ -46,7 +46,7 @@ def send_invitation_email(*, invitation: Invitation, code: str) -> None:
 
 def _build_page_url(view_name: str, secret: str) -> str:
     # Browsers do not send the fragment, so `secret` stays out of access logs.
-    return settings.PUBLIC_URL.rstrip("/") + reverse(view_name, fragment=secret)
+    return f"{settings.PUBLIC_URL.rstrip('/')}{reverse(view_name, fragment=secret)}"
 
 
 def _send_email(template_name: str, context: dict[str, Any], *, recipient: str) -> None:

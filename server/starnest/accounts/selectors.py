@@ -15,5 +15,7 @@ def list_pending_invitations(*, household_id: UUID) -> QuerySet[Invitation]:
 
 
 def is_sole_owner(account: Account) -> bool:
-    owners = Account.objects.filter(household_id=account.household_id, is_owner=True)
-    return account.is_owner and not owners.exclude(id=account.id).exists()
+    if account.household_id is None or not account.is_owner:
+        return False
+    other_parents = list_parents(household_id=account.household_id).exclude(id=account.id)
+    return not other_parents.filter(is_owner=True).exists()

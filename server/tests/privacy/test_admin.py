@@ -4,6 +4,7 @@ from types import ModuleType
 import pytest
 
 from starnest.accounts.models import Account
+from starnest.privacy import urls
 from tests.factories import PASSWORD
 from tests.privacy.tables import list_stored_secrets
 
@@ -14,7 +15,7 @@ STAFF_EMAIL = "support@example.com"
 def enabled_admin(db, settings):
     settings.ADMIN_ENABLED = True
     url_module = ModuleType("admin_urls")
-    url_module.urlpatterns = runpy.run_module("starnest.privacy.urls")["urlpatterns"]
+    url_module.urlpatterns = runpy.run_path(urls.__file__)["urlpatterns"]
     settings.ROOT_URLCONF = url_module
     Account.objects.create_superuser(STAFF_EMAIL, PASSWORD)
 

@@ -5,7 +5,7 @@ from starnest.accounts.models import Account
 from starnest.households.models import Household
 from starnest.privacy.tasks import delete_household_files, purge_orphaned_data
 from tests.factories import AccountFactory, create_client
-from tests.privacy.conftest import create_google_account, create_photo
+from tests.privacy.builders import create_google_account, create_photo
 from tests.privacy.tables import UNOWNED_MODELS, read_all_rows
 
 

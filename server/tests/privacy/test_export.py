@@ -12,7 +12,7 @@ from starnest.calendars.models import GoogleAuthorization
 from starnest.privacy.export import EXPORTED_TABLES
 from starnest.weather.models import WeatherCache
 from tests.factories import AccountFactory, MemberFactory, create_client
-from tests.privacy.conftest import create_photo
+from tests.privacy.builders import create_photo
 from tests.privacy.tables import UNOWNED_MODELS, list_models, list_stored_secrets
 
 

@@ -2,7 +2,7 @@ import pytest
 
 from starnest.households.models import Household
 from tests.factories import AccountFactory, create_client
-from tests.privacy.conftest import create_google_account
+from tests.privacy.builders import create_google_account
 
 
 @pytest.fixture

@@ -22,11 +22,9 @@ def lock_account(
     household_ids = filter(None, [account.household_id, *other_household_ids])
     with lock_households(list(household_ids), change=Change.FULL) as households:
         stored_account = (
-            Account.objects.select_for_update(no_key=True)
-            .filter(id=account.id, household_id=account.household_id)
-            .first()
+            Account.objects.select_for_update(no_key=True).filter(id=account.id).first()
         )
-        if stored_account is None:
+        if stored_account is None or stored_account.household_id != account.household_id:
             raise Conflict("A concurrent request changed the account's household.")
         account.is_owner = stored_account.is_owner
         yield {household.id: household for household in households}
