@@ -33,6 +33,11 @@ export default function Focusable({ isFocused, ringColor = COLORS.accentText, on
         if (isFocused) remoteControl.requestFocus(viewRef.current);
     }, [isFocused, remoteControl]);
 
+    // The platform drops the focus when it moves the view within its parent, as after a reorder of the tasks.
+    function handleBlur() {
+        if (isFocused && viewRef.current) remoteControl.requestFocus(viewRef.current);
+    }
+
     function handlePress() {
         if (remoteInput.isSelectAllowed()) onPress(viewRef.current);
     }
@@ -43,6 +48,7 @@ export default function Focusable({ isFocused, ringColor = COLORS.accentText, on
             role="button"
             focusable={isFocused}
             tvParallaxProperties={NO_PARALLAX}
+            onBlur={handleBlur}
             onPress={handlePress}
             style={[style, isFocused && createFocusStyle(ringColor)]}
             {...props}

@@ -23,6 +23,7 @@ export default function MemberButton({ member, progress, caption, density, isFoc
     const { avatarSize, maxTitleLength, smallVariant } = LAYOUT_BY_DENSITY[density];
     const isNarrow = density === 'narrow';
     const fitsTitle = member.name.length <= maxTitleLength;
+    const wouldSplitWord = isNarrow && !member.name.includes(' ');
 
     return (
         <Focusable
@@ -38,7 +39,7 @@ export default function MemberButton({ member, progress, caption, density, isFoc
                 <TvText
                     variant={fitsTitle ? 'title' : smallVariant}
                     color={isFocused ? COLORS.textOnLight : COLORS.text}
-                    numberOfLines={fitsTitle ? 1 : 2}
+                    numberOfLines={fitsTitle || wouldSplitWord ? 1 : 2}
                     style={isNarrow && styles.centeredName}
                 >
                     {member.name}

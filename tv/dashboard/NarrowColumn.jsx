@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     column: {
         flex: 1,
         marginRight: scaleLength(COLUMN_GAP),
-        paddingHorizontal: scaleLength(10),
+        paddingHorizontal: scaleLength(8),
         paddingVertical: scaleLength(18),
     },
     status: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: scaleLength(8) },

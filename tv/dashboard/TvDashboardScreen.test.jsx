@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCompletion, buildHousehold, buildMember, buildRoutine, buildTask, TODAY } from '../../test/factories';
 import { advanceTime, flushRequests } from '../../test/timers';
@@ -122,6 +122,13 @@ describe('focus', () => {
         await pressKey('down');
         const [view] = services.remoteControl.requestFocus.mock.lastCall;
         expect(view.props.accessibilityLabel).toBe('Make bed');
+    });
+
+    test('is taken back when the platform drops it', async () => {
+        const { services } = await renderFamilyTv();
+        services.remoteControl.requestFocus.mockClear();
+        fireEvent(getTask('Brush teeth'), 'blur', { nativeEvent: {} });
+        expect(services.remoteControl.requestFocus).toHaveBeenCalledTimes(1);
     });
 
     test('stays in the column when its task is deleted', async () => {

@@ -4,7 +4,7 @@ import { CANVAS } from '../scale';
 export const COLUMN_GAP = 20;
 export const TOP_BAR_HEIGHT = 142;
 export const CONTENT_HEIGHT = CANVAS.height - 2 * CANVAS.marginY - TOP_BAR_HEIGHT;
-export const NARROW_COLUMN_WIDTH = 132;
+export const NARROW_COLUMN_WIDTH = 150;
 
 const CONTENT_WIDTH = CANVAS.width - 2 * CANVAS.marginX;
 const MIN_COLUMN_WIDTH = 322;
