@@ -4,8 +4,10 @@ import { applyPendingCompletions } from '../utils/pendingCompletions';
 import { buildMember, buildRoutine, buildSnapshot, buildTask } from './factories';
 import { createErrorReply, createReply } from './mockServer';
 import { renderTv } from './renderTv';
-import { flushRequests } from './timers';
-import { getFocusedControl } from './tvRemote';
+import { advanceTime, flushRequests } from './timers';
+import { getFocusedControl, pressKey } from './tvRemote';
+
+const RETRY_DURATION_MS = 6000;
 
 export const mira = buildMember({ name: 'Mira', star_balance: 10, current_streak: 3, best_streak: 5 });
 export const theo = buildMember({ name: 'Theo', avatar: '🐙', sort: 1 });
@@ -56,6 +58,24 @@ export async function restartTv({ view, server, services }) {
 
 export async function pushSnapshot(server, changes) {
     server.updateSnapshot(changes);
+    await flushRequests();
+}
+
+export async function waitForRetry() {
+    await advanceTime(RETRY_DURATION_MS);
+    await flushRequests();
+}
+
+/** Renders a paired TV and waits until its cache is persisted. */
+export async function renderCachedTv(snapshotOverrides) {
+    const tv = await renderFamilyTv(snapshotOverrides);
+    await advanceTime(500);
+    return tv;
+}
+
+export async function completeTasksOffline(server) {
+    server.setReachable(false);
+    await pressKey('select', 'down', 'select');
     await flushRequests();
 }
 
