@@ -127,6 +127,15 @@ describe('a stored routine', () => {
         expect(getLastReplacement(server).tasks[0]).toMatchObject({ title: 'Feed the dog', icon: makeBed.icon });
     });
 
+    test('that a link opened leads to Today after a save', async () => {
+        await renderEditor();
+        await typeInField('Name', 'Before school');
+
+        await pressControl('Save');
+
+        expect(screen).toHavePathname('/');
+    });
+
     test('loses a removed task', async () => {
         const server = await renderEditor();
         await pressControl('Make bed, 2 stars');

@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import Button from '../../../components/phone/Button';
 import FormField from '../../../components/phone/FormField';
@@ -23,9 +22,9 @@ function createBlankTask() {
 /** Edits `task`, or a new task if it is undefined. */
 export default function TaskSheet({ task, canAddAnother, onSave, onRemove, onClose }) {
     const { showToast } = useToast();
-    const [initialTask, setInitialTask] = useState(() => task ?? createBlankTask());
-    const form = useForm({ resolver: yupResolver(taskSchema), values: initialTask });
+    const form = useForm({ resolver: yupResolver(taskSchema), defaultValues: task ?? createBlankTask() });
     const { control } = form;
+    const taskId = useWatch({ control, name: 'id' });
 
     const handleSubmit = useFormSubmit(form, (values) => {
         onSave(values);
@@ -34,7 +33,7 @@ export default function TaskSheet({ task, canAddAnother, onSave, onRemove, onClo
 
     const handleAddAnother = useFormSubmit(form, (values) => {
         onSave(values);
-        setInitialTask(createBlankTask());
+        form.reset(createBlankTask());
         showToast(`“${values.title}” added.`);
     });
 
@@ -51,7 +50,7 @@ export default function TaskSheet({ task, canAddAnother, onSave, onRemove, onClo
             onSubmit={handleSubmit}
         >
             <PictureTitleFields
-                key={initialTask.id}
+                key={taskId}
                 control={control}
                 defaultIcon={DEFAULT_TASK_EMOJI}
                 label="Task"
