@@ -56,7 +56,7 @@ test('sign-up to template routines for two children on a paired TV takes at most
 
     await expect(getTvTask(getTvColumn(tv, 'Mira'), 'Make bed')).toBeVisible();
     await expect(getTvTask(getTvColumn(tv, 'Theo'), 'Make bed')).toBeVisible();
-    console.log(`Taps from sign-up to a working TV: ${tapCount}`);
+    test.info().annotations.push({ type: 'tap count', description: String(tapCount) });
     expect(tapCount).toBeGreaterThan(0);
     expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
 });

@@ -11,9 +11,16 @@ import { isTaskDone } from './memberProgress';
 
 // Mutations of one scope are sent in order, so an undo never overtakes its completion.
 const COMPLETION_SCOPE = { id: 'completions' };
+// One block can hold 900 tasks.
+const BATCH_TIMEOUT_MS = 30_000;
 
 function createCompletionBody(task, memberId, date) {
     return { id: generateId(), task_id: task.id, member_id: memberId, local_date: date };
+}
+
+function requestCompletions(api, completions) {
+    const body = { completions: completions.map(({ source, stars_awarded, ...completion }) => completion) };
+    return api.POST('/completions/batch', { body, timeoutMs: BATCH_TIMEOUT_MS });
 }
 
 function requestUndo(api, completionId, body = {}) {
@@ -29,11 +36,11 @@ export function useCompletionActions() {
 
     const createCompletions = useHouseholdMutation({
         scope: COMPLETION_SCOPE,
-        mutationFn: (completions) => api.POST('/completions/batch', { body: { completions } }),
+        mutationFn: (completions) => requestCompletions(api, completions),
         updateSnapshot: (snapshot, completions) =>
             applyPendingCompletions(
                 snapshot,
-                completions.map((completion) => ({ type: 'complete', completion: { ...completion, source: 'phone' } })),
+                completions.map((completion) => ({ type: 'complete', completion })),
             ),
         onError: showErrorToast,
     });
@@ -57,6 +64,8 @@ export function useCompletionActions() {
             const completions = tasks.map((task) => ({
                 ...createCompletionBody(task, memberId, date),
                 completed_at: getNowIso(),
+                source: 'phone',
+                stars_awarded: task.stars,
             }));
             createCompletions.mutate(completions, { onSuccess: () => onSuccess?.(completions.map(({ id }) => id)) });
         },
@@ -94,7 +103,7 @@ export function useCompletePastTasks(memberId, onSuccess) {
     async function completeTasks({ date, tasks }) {
         const openTasks = tasks ?? (await fetchOpenTasks(date));
         const completions = openTasks.map((task) => createCompletionBody(task, memberId, date));
-        await api.POST('/completions/batch', { body: { completions } });
+        await requestCompletions(api, completions);
     }
 
     return useHistoryMutation({ memberId, mutationFn: completeTasks, onSuccess });

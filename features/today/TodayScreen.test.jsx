@@ -161,6 +161,17 @@ describe('days off', () => {
         expect(screen.getByDisplayValue('Half term')).toBeOnTheScreen();
     });
 
+    test('are refused at the limit', async () => {
+        const period = { member_ids: [mira.id], first_date: YESTERDAY, last_date: YESTERDAY };
+        const { server } = await renderToday({ snapshot: { excused_periods: Array(200).fill(period) } });
+        await pressControl('Add days off');
+
+        await pressControl('Save');
+
+        expect(screen.getByText('You have 200 sets of days off. Remove one first.')).toBeOnTheScreen();
+        expect(server.getRequests('POST /excused-periods')).toEqual([]);
+    });
+
     test('are removed after a confirmation', async () => {
         const period = { id: 'period', member_ids: [mira.id], first_date: TODAY, last_date: '2027-01-15', note: '' };
         const { server } = await renderToday({

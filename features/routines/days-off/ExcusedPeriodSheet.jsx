@@ -10,6 +10,7 @@ import ListGroup from '../../../components/phone/ListGroup';
 import MemberPicker from '../../../components/phone/MemberPicker';
 import ThemedText from '../../../components/phone/ThemedText';
 import ToggleRow from '../../../components/phone/ToggleRow';
+import { MAX_EXCUSED_PERIODS } from '../../../constants/limits';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useHouseholdTime } from '../../../hooks/useHouseholdTime';
 import { useToast } from '../../../hooks/useOverlay';
@@ -20,7 +21,7 @@ import { excusedPeriodSchema, getExcusableRange } from './excusedPeriodForm';
 import { useCreateExcusedPeriod } from './useExcusedPeriodMutations';
 
 export default function ExcusedPeriodSheet({ onClose }) {
-    const { members } = useSnapshot();
+    const { members, excused_periods } = useSnapshot();
     const today = useHouseholdTime((time) => time.date);
     const { showToast } = useToast();
     const createPeriod = useCreateExcusedPeriod();
@@ -46,6 +47,12 @@ export default function ExcusedPeriodSheet({ onClose }) {
     }
 
     const handleSubmit = useFormSubmit(form, async (values) => {
+        if (excused_periods.length >= MAX_EXCUSED_PERIODS) {
+            form.setError('root.server', {
+                message: `You have ${MAX_EXCUSED_PERIODS} sets of days off. Remove one first.`,
+            });
+            return;
+        }
         await createPeriod.mutateAsync({ id: periodId, ...values });
         showToast('Days off saved. Streaks are safe.');
         onClose();
