@@ -3,6 +3,7 @@ const { getButton, signIn } = require('./support/auth');
 const { expect, test } = require('./support/fixtures');
 
 const DRAG_STEP_COUNT = 12;
+const DRAG_TIMEOUT_MS = 3000;
 
 async function getMemberFields(household, fieldName) {
     return (await household.getSnapshot()).members.map((member) => member[fieldName]);
@@ -11,12 +12,19 @@ async function getMemberFields(household, fieldName) {
 test('dragging a member’s handle stores the new order', async ({ household, openPhone }) => {
     for (const name of ['Mira', 'Theo', 'Juno']) await household.addMember({ name });
     const phone = await openPhone(household, { path: '/members' });
-    await phone.getByLabel('Reorder Mira').hover();
-    const target = await phone.getByLabel('Reorder Juno').boundingBox();
+    const getLastHandleBox = () => phone.getByLabel('Reorder Juno').boundingBox();
+    const target = await getLastHandleBox();
 
-    await phone.mouse.down();
-    await phone.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: DRAG_STEP_COUNT });
-    await expect.poll(async () => (await phone.getByLabel('Reorder Juno').boundingBox()).y).toBeLessThan(target.y);
+    // The list ignores a drag until it has measured its rows.
+    await expect(async () => {
+        await phone.mouse.up();
+        await phone.getByLabel('Reorder Mira').hover();
+        await phone.mouse.down();
+        await phone.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: DRAG_STEP_COUNT });
+        await expect
+            .poll(async () => (await getLastHandleBox()).y, { timeout: DRAG_TIMEOUT_MS })
+            .toBeLessThan(target.y);
+    }).toPass();
     await phone.mouse.up();
 
     await expect.poll(() => getMemberFields(household, 'name')).toEqual(['Theo', 'Juno', 'Mira']);

@@ -192,3 +192,12 @@ test('a link to a deleted member says so', async () => {
 
     expect(screen.getByText('This member isn’t here')).toBeOnTheScreen();
 });
+
+test('an editor that a link opened closes after Save', async () => {
+    const { view } = await renderPhone({ path: '/members/edit', routes: { 'POST /members': mira } });
+    await typeInField('Name', 'Mira');
+
+    await pressControl('Save');
+
+    expect(view.getPathname()).toBe('/');
+});
