@@ -89,6 +89,7 @@ def populated(db, closed_url, settings):
     # The household has a Google grant, and a request can sync or revoke it.
     settings.GOOGLE_TOKEN_URL = settings.GOOGLE_REVOKE_URL = closed_url
     settings.GOOGLE_CLIENT_ID = settings.GOOGLE_CLIENT_SECRET = "test"
+    settings.GOOGLE_AUTH_URL = "https://consent.invalid/"
     settings.GOOGLE_RETRY_COUNT = 0
     settings.GOOGLE_CALENDAR_API_URL = closed_url
     return PopulatedHousehold(closed_url)
