@@ -105,6 +105,8 @@ LOGGING = {
         # The request log already has a line for each 4xx answer.
         "django.request": {"level": "ERROR"},
         "uvicorn": {"handlers": [], "propagate": True},
+        # It would log each query string, despite --no-access-log, once it has a handler.
+        "uvicorn.access": {"handlers": [], "propagate": False},
         "uvicorn.error": {"level": "WARNING"},
     },
 }
