@@ -835,7 +835,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedEventRequest'
+              $ref: '#/components/schemas/PatchedEventUpdateRequest'
       security:
       - tvToken: []
       - accountToken: []
@@ -3953,12 +3953,9 @@ components:
           type: boolean
         enabled:
           type: boolean
-    PatchedEventRequest:
+    PatchedEventUpdateRequest:
       type: object
       properties:
-        id:
-          type: string
-          format: uuid
         title:
           type: string
           minLength: 1
