@@ -17,15 +17,14 @@ test('dragging a member’s handle stores the new order', async ({ household, op
 
     // The list ignores a drag until it has measured its rows.
     await expect(async () => {
-        await phone.mouse.up();
         await phone.getByLabel('Reorder Mira').hover();
         await phone.mouse.down();
         await phone.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: DRAG_STEP_COUNT });
         await expect
             .poll(async () => (await getLastHandleBox()).y, { timeout: DRAG_TIMEOUT_MS })
-            .toBeLessThan(target.y);
+            .toBeLessThan(target.y)
+            .finally(() => phone.mouse.up());
     }).toPass();
-    await phone.mouse.up();
 
     await expect.poll(() => getMemberFields(household, 'name')).toEqual(['Theo', 'Juno', 'Mira']);
 });
