@@ -67,6 +67,8 @@ CHANNEL_LAYERS = {
                     # The layer blocks on a read for 5 s, which is redis-py's default timeout.
                     "socket_timeout": 15,
                     "socket_connect_timeout": 1,
+                    # A full pool raises instead of waiting, which would close healthy sockets.
+                    "max_connections": 500,
                 }
             ],
             # All the sockets of one process share a queue, and a full queue drops pushes.

@@ -40,6 +40,8 @@ ResultT = TypeVar("ResultT")
 
 # Few enough threads that a storm of reconnects leaves most of the connection pool to requests.
 query_executor = ThreadPoolExecutor(max_workers=3)
+# When a proxy drops every socket at once, each would otherwise take its own Redis connection.
+group_discard_semaphore = asyncio.Semaphore(10)
 
 
 async def run_query(query: Callable[..., ResultT], *arguments: object) -> ResultT:
@@ -98,7 +100,8 @@ class VersionConsumer(AsyncWebsocketConsumer):
     async def disconnect(self, code: int) -> None:
         self.is_closed = True
         if self.group_name:
-            await self.channel_layer.group_discard(self.group_name, self.channel_name)
+            async with group_discard_semaphore:
+                await self.channel_layer.group_discard(self.group_name, self.channel_name)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         try:
