@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
     '@expo',
     '@lobehub',
     'standard-navigation',
+    'yaml',
 ];
 const IGNORED_DIRECTORIES = ['<rootDir>/server/', '<rootDir>/e2e/', '<rootDir>/bench/'];
 
