@@ -25,7 +25,7 @@ ACTION_WEIGHTS = {
     "adjust": 1,
     "edit_routine": 3,
     "replace_routine": 1,
-    "excuse": 1,
+    "excuse": 2,
     "change_time_zone": 1,
     "advance_clock": 7,
 }
@@ -172,7 +172,9 @@ class Simulation:
             self.open_date += ONE_DAY
         return action
 
-    def compute_streaks(self):
+    def compute_records(self):
+        """Return (date, excused, current streak, best streak) for each closed date."""
+        records = []
         current = best = 0
         for day, task_ids in self.due_task_ids.items():
             if task_ids and all(self.is_done(task_id, day) for task_id in task_ids):
@@ -180,7 +182,8 @@ class Simulation:
             elif task_ids and day not in self.excused_dates:
                 current = 0
             best = max(best, current)
-        return current, best
+            records.append((day, day in self.excused_dates, current, best))
+        return records
 
 
 @pytest.mark.parametrize("seed", range(4))
@@ -197,4 +200,8 @@ def test_stars_and_streaks_match_a_plain_model(driver, member, seed):
             Completion.objects.filter(undone=False).values_list("task", "local_date")
         )
         assert set(payments.values()) <= {1}, step
-        assert (member.current_streak, member.best_streak) == simulation.compute_streaks(), step
+        expected_records = simulation.compute_records()
+        fields = ["local_date", "excused", "current_streak", "best_streak"]
+        assert list(member.day_records.values_list(*fields)) == expected_records, step
+        expected_streaks = expected_records[-1][2:] if expected_records else (0, 0)
+        assert (member.current_streak, member.best_streak) == expected_streaks, step
