@@ -8,7 +8,7 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 
 from starnest.core.base_views import AccountView
-from starnest.core.permissions import IsTv
+from starnest.core.permissions import IsParent, IsTv
 from starnest.households.errors import HouseholdRequired
 from starnest.households.models import Household
 
@@ -33,6 +33,8 @@ class HouseholdView(APIView):
 
 class ParentView(AccountView, HouseholdView):
     """For a household's parents."""
+
+    permission_classes: Sequence[Any] = (IsParent,)
 
 
 class TvView(HouseholdView):
