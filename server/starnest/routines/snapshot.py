@@ -49,7 +49,7 @@ class MemberCountersSerializer(serializers.Serializer[Any]):
 
 def get_snapshot_part(*, household: Household, now: datetime) -> Row:
     return {
-        "routines": _get_routine_rows(household),
+        "routines": get_routine_rows(household),
         "excused_periods": _get_period_rows(household, now),
         **get_partial_snapshot_part(household=household, now=now),
     }
@@ -82,7 +82,7 @@ def get_member_counters(*, household: Household, member_ids: list[Any]) -> dict[
     return counters
 
 
-def _get_routine_rows(household: Household) -> list[Row]:
+def get_routine_rows(household: Household) -> list[Row]:
     routines: dict[Any, Row] = {
         row["id"]: {**row, "tasks": []}
         for row in get_routines(household=household).values(*ROUTINE_FIELDS)

@@ -192,3 +192,11 @@ def test_batch_with_an_unknown_task_stores_nothing(driver, task):
 
     assert driver.phone.post("/completions/batch", {"completions": completions}).status_code == 404
     assert driver.get_balance() == 0
+
+
+def test_batch_awards_a_task_that_it_lists_twice_once(driver, task):
+    completions = [driver.build_completion(task), driver.build_completion(task)]
+
+    driver.phone.post("/completions/batch", {"completions": completions})
+
+    assert driver.get_balance() == 2

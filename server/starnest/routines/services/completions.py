@@ -1,12 +1,12 @@
-from contextlib import suppress
 from datetime import date, datetime, timedelta
 from typing import Any, NamedTuple
-from uuid import UUID, uuid4
+from uuid import UUID
 
+from django.db.models import Q
 from django.shortcuts import get_object_or_404
 
 from starnest.core.clock import get_current_time
-from starnest.core.validation import find_created_row
+from starnest.core.errors import NotFound
 from starnest.households.locking import Change, lock_household, record_change
 from starnest.households.models import Household, Member
 from starnest.routines.errors import (
@@ -16,10 +16,10 @@ from starnest.routines.errors import (
     UndoWindowExpired,
 )
 from starnest.routines.limits import HISTORY_LENGTH, MAX_CLOCK_SKEW, TV_UNDO_WINDOW
-from starnest.routines.models import Completion, LedgerReason, Source, Task
-from starnest.routines.selectors import get_completions, get_member
+from starnest.routines.models import Completion, LedgerEntry, LedgerReason, Source, Task
+from starnest.routines.selectors import get_completions
 from starnest.routines.services.day_close import recompute_records
-from starnest.routines.services.stars import append_ledger_entry
+from starnest.routines.services.stars import append_ledger_entries
 
 
 class CompletionResult(NamedTuple):
@@ -28,25 +28,17 @@ class CompletionResult(NamedTuple):
 
 
 def create_completion(*, household: Household, source: Source, **fields: Any) -> CompletionResult:
-    with lock_household(household.id, change=Change.PARTIAL) as household:
-        completion = _insert_completion(household, source, **fields)
-        _recompute_if_closed(household, completion.member, completion.local_date)
-        return CompletionResult(completion, household.version)
+    with lock_household(household.id, change=Change.NONE) as household:
+        completions = _insert_completions(household, source, [fields])
+        if not completions:
+            raise DuplicateCompletion
+        return CompletionResult(completions[0], household.version)
 
 
 def create_completions(*, household: Household, completions: list[dict[str, Any]]) -> int:
     """Store a phone's `completions` atomically, skipping duplicates. Return the version."""
     with lock_household(household.id, change=Change.NONE) as household:
-        first_dates: dict[Member, date] = {}
-        for fields in completions:
-            with suppress(DuplicateCompletion):
-                completion = _insert_completion(household, Source.PHONE, **fields)
-                first_date = first_dates.get(completion.member, date.max)
-                first_dates[completion.member] = min(first_date, completion.local_date)
-        for member, first_date in first_dates.items():
-            _recompute_if_closed(household, member, first_date)
-        if first_dates:
-            record_change(household, Change.PARTIAL)
+        _insert_completions(household, Source.PHONE, completions)
         return household.version
 
 
@@ -71,46 +63,74 @@ def undo_completion(
         completion.undone_at = undone_at
         completion.undone_source = source
         completion.save(update_fields=["undone", "undone_at", "undone_source"])
-        append_ledger_entry(
-            member=member,
-            delta=-completion.stars_awarded,
-            reason=LedgerReason.UNDO,
-            note=completion.task.title,
+        entry = LedgerEntry(
+            delta=-completion.stars_awarded, reason=LedgerReason.UNDO, note=completion.task.title
         )
+        append_ledger_entries(member, [entry])
         _recompute_if_closed(household, member, completion.local_date)
         record_change(household, Change.PARTIAL)
         return CompletionResult(completion, household.version)
 
 
-def _insert_completion(
-    household: Household,
-    source: Source,
-    *,
-    task_id: UUID,
-    member_id: UUID,
-    local_date: date,
-    completed_at: datetime | None = None,
-    id: UUID | None = None,
-) -> Completion:
-    if find_created_row(get_completions(household=household), id):
-        raise DuplicateCompletion
-    member = get_member(household=household, member_id=member_id)
-    task = get_object_or_404(Task, member=member, id=task_id)
-    now = get_current_time()
-    completed_at = completed_at or now
-    _check_time_range(household, local_date, completed_at, now)
-    if task.completions.filter(member=member, local_date=local_date, undone=False).exists():
-        raise DuplicateCompletion
+def _insert_completions(
+    household: Household, source: Source, rows: list[dict[str, Any]]
+) -> list[Completion]:
+    """Store and return the `rows` that are not duplicates, and award their stars."""
+    completions = _drop_duplicates(household, _build_completions(household, source, rows))
+    Completion.objects.bulk_create(completions)
+    for member in {completion.task.member for completion in completions}:
+        own_completions = [row for row in completions if row.member_id == member.id]
+        entries = [
+            LedgerEntry(delta=row.stars_awarded, reason=LedgerReason.TASK, note=row.task.title)
+            for row in own_completions
+        ]
+        append_ledger_entries(member, entries)
+        _recompute_if_closed(household, member, min(row.local_date for row in own_completions))
+    if completions:
+        record_change(household, Change.PARTIAL)
+    return completions
 
-    append_ledger_entry(member=member, delta=task.stars, reason=LedgerReason.TASK, note=task.title)
-    return task.completions.create(
-        id=id or uuid4(),
-        member=member,
-        local_date=local_date,
-        completed_at=completed_at,
-        source=source,
-        stars_awarded=task.stars,
+
+def _build_completions(
+    household: Household, source: Source, rows: list[dict[str, Any]]
+) -> list[Completion]:
+    now = get_current_time()
+    own_tasks = Task.objects.filter(member__household=household).select_related("member")
+    tasks = own_tasks.in_bulk([fields["task_id"] for fields in rows])
+    completions = []
+    for fields in rows:
+        task = tasks.get(fields["task_id"])
+        if task is None or task.member_id != fields["member_id"]:
+            raise NotFound("task_id is not a task of member_id in this household.")
+        completion = Completion(source=source, stars_awarded=task.stars, **fields)
+        completion.task = task
+        completion.completed_at = fields.get("completed_at", now)
+        _check_time_range(household, completion.local_date, completion.completed_at, now)
+        completions.append(completion)
+    return completions
+
+
+def _drop_duplicates(household: Household, completions: list[Completion]) -> list[Completion]:
+    """Keep those whose id is new and whose task has no active completion for their date."""
+    has_same_id = Q(id__in=[row.id for row in completions])
+    has_same_task_and_date = Q(
+        task_id__in={row.task_id for row in completions},
+        local_date__in={row.local_date for row in completions},
     )
+    stored = Completion.objects.filter(has_same_id | has_same_task_and_date).select_related(
+        "member"
+    )
+    if any(row.member.household_id != household.id for row in stored):
+        raise NotFound
+    used_ids = {row.id for row in stored}
+    active_keys = {(row.task_id, row.local_date) for row in stored if not row.undone}
+    new_completions = []
+    for row in completions:
+        if row.id not in used_ids and (row.task_id, row.local_date) not in active_keys:
+            used_ids.add(row.id)
+            active_keys.add((row.task_id, row.local_date))
+            new_completions.append(row)
+    return new_completions
 
 
 def _check_time_range(

@@ -10,16 +10,15 @@ from starnest.routines.models import LedgerEntry, LedgerReason
 from starnest.routines.selectors import get_ledger_entries, get_member
 
 
-def append_ledger_entry(
-    *, member: Member, delta: int, reason: LedgerReason, note: str, id: UUID | None = None
-) -> LedgerEntry:
+def append_ledger_entries(member: Member, entries: list[LedgerEntry]) -> None:
     """The only way that a balance changes. `member` must be read under the household lock."""
     last_sequence = member.ledger_entries.aggregate(value=Max("sequence", default=0))["value"]
-    member.star_balance += delta
+    for sequence, entry in enumerate(entries, start=last_sequence + 1):
+        entry.member = member
+        entry.sequence = sequence
+        member.star_balance += entry.delta
     member.save(update_fields=["star_balance"])
-    return member.ledger_entries.create(
-        id=id or uuid4(), sequence=last_sequence + 1, delta=delta, reason=reason, note=note
-    )
+    LedgerEntry.objects.bulk_create(entries)
 
 
 def redeem_stars(
@@ -32,9 +31,9 @@ def redeem_stars(
         if amount > member.star_balance:
             raise InsufficientStars(f"amount {amount} exceeds star_balance {member.star_balance}.")
         record_change(household, Change.PARTIAL)
-        return append_ledger_entry(
-            id=id, member=member, delta=-amount, reason=LedgerReason.REDEEM, note=note
-        )
+        entry = LedgerEntry(id=id or uuid4(), delta=-amount, reason=LedgerReason.REDEEM, note=note)
+        append_ledger_entries(member, [entry])
+        return entry
 
 
 def adjust_stars(
@@ -46,7 +45,7 @@ def adjust_stars(
             return stored_entry
         member = get_member(household=household, member_id=member_id)
         record_change(household, Change.PARTIAL)
-        applied_delta = max(delta, -member.star_balance)
-        return append_ledger_entry(
-            id=id, member=member, delta=applied_delta, reason=LedgerReason.ADJUST, note=note
-        )
+        delta = max(delta, -member.star_balance)
+        entry = LedgerEntry(id=id or uuid4(), delta=delta, reason=LedgerReason.ADJUST, note=note)
+        append_ledger_entries(member, [entry])
+        return entry

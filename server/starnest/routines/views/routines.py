@@ -19,14 +19,14 @@ from starnest.routines.services.routines import (
     replace_routine,
     set_routine_active,
 )
+from starnest.routines.snapshot import get_routine_rows
 from starnest.subscriptions.base_views import SubscribedParentView
 
 
 class RoutineListView(SubscribedParentView):
     @extend_schema(responses=RoutineSerializer(many=True))
     def get(self, request: Request) -> Response:
-        routines = get_routines(household=self.household).prefetch_related("tasks")
-        return Response(RoutineSerializer(routines, many=True).data)
+        return Response(get_routine_rows(self.household))
 
     @extend_schema(request=RoutineCreateSerializer, responses={201: RoutineSerializer})
     def post(self, request: Request) -> Response:
