@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Dimensions } from 'react-native';
 
-import { NOW } from '../../test/factories';
+import { buildHousehold, buildSnapshot, NOW } from '../../test/factories';
 import { createErrorReply } from '../../test/mockServer';
 import { buildPhotos } from '../../test/photoFactories';
 import { renderPhone } from '../../test/renderPhone';
@@ -18,8 +18,6 @@ jest.mock('expo-image-manipulator', () => ({
     ImageManipulator: { manipulate: jest.fn() },
     SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
-
-const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
 
 /** Makes every asset decode to `size`. A saved copy's URI names the size that it was resized to and its format. */
 function mockDecodedSize(size) {
@@ -164,7 +162,7 @@ describe('adding', () => {
     test('continues on another tab and reports a failure there', async () => {
         const { uploads } = await renderPhotos();
         await choosePhotos({}, {}, {}, {});
-        await user.press(screen.getByRole('tab', { name: 'Settings' }));
+        await pressControl('Settings', 'tab');
 
         for (const upload of uploads.slice()) await upload.succeed();
         await uploads[3].disconnect();
@@ -221,8 +219,8 @@ describe('adding', () => {
 
 describe('deleting', () => {
     async function deleteFirstAndThirdPhoto() {
-        await user.longPress(screen.getByRole('button', { name: 'Photo 1' }));
-        await user.press(screen.getByRole('checkbox', { name: 'Photo 3' }));
+        fireEvent(screen.getByRole('button', { name: 'Photo 1' }), 'longPress');
+        await pressControl('Photo 3', 'checkbox');
         await pressControl('Delete');
         await pressControl('Delete photos');
     }
@@ -270,8 +268,9 @@ describe('viewer', () => {
 });
 
 describe('slideshow settings', () => {
-    async function renderSettings() {
-        const { server } = await renderPhone({ path: '/settings' });
+    async function renderSettings(settings) {
+        const snapshot = buildSnapshot({ household: buildHousehold(settings) });
+        const { server } = await renderPhone({ path: '/settings', snapshot });
         server.routes['PATCH /household'] = ({ body }) => {
             server.updateSnapshot({ household: { ...server.snapshot.household, ...body } });
             return server.snapshot.household;
@@ -286,7 +285,7 @@ describe('slideshow settings', () => {
         const server = await renderSettings();
         await pressControl(new RegExp(title));
 
-        await user.press(screen.getByRole('radio', { name: maximum }));
+        await pressControl(maximum, 'radio');
         expect(screen.getByRole('button', { name: 'Increase time' })).toBeDisabled();
         await pressControl('Decrease time');
         await pressControl('Done');
@@ -294,11 +293,22 @@ describe('slideshow settings', () => {
         expect(server.getRequests('PATCH /household')).toMatchObject([{ body: expectedBody }]);
     });
 
+    test('night hours cannot end when they start', async () => {
+        const server = await renderSettings({ night_ends_at: '22:00:00' });
+        await pressControl('Off');
+
+        await pressControl('Dim the TV at night', 'switch');
+        await pressControl('Save');
+
+        expect(screen.getByText('Choose a different time from the start.')).toBeOnTheScreen();
+        expect(server.getRequests('PATCH /household')).toEqual([]);
+    });
+
     test('night hours are off until a parent turns them on', async () => {
         await renderSettings();
         await pressControl('Off');
 
-        await user.press(screen.getByRole('switch', { name: 'Dim the TV at night' }));
+        await pressControl('Dim the TV at night', 'switch');
         await pressControl('Save');
 
         expect(screen.getByText('22:00 – 6:00')).toBeOnTheScreen();
