@@ -9,6 +9,8 @@ from starnest.households.models import Household, Member
 
 MAX_CALENDARS = 30
 MAX_LOCAL_EVENTS = 5000
+# A daily or weekly series adds up to 16 rows to every full snapshot.
+MAX_FREQUENT_SERIES = 200
 SPAN_FIELDS = ("all_day", "start", "end", "start_date", "end_date")
 
 

@@ -1,5 +1,6 @@
 """Values shared by every calendar source. Free of Django, because child processes import it."""
 
+import re
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from functools import cached_property
@@ -16,6 +17,8 @@ FALLBACK_TITLE = "Untitled event"
 ONE_DAY = timedelta(days=1)
 # Covers the largest difference between an event's zone and the household's.
 ZONE_MARGIN = timedelta(days=2)
+# PostgreSQL stores neither NUL nor a lone surrogate.
+UNSTORABLE_CHARACTER = re.compile(r"[\0\ud800-\udfff]")
 
 
 @dataclass(frozen=True)
@@ -62,11 +65,11 @@ class Occurrence:
 
 
 def clean_text(text: str) -> str:
-    """Return `text` as one line of at most MAX_IMPORTED_TITLE_LENGTH characters, without NUL."""
-    return " ".join(text.replace("\0", "").split())[:MAX_IMPORTED_TITLE_LENGTH]
+    """Return `text` as one storable line of at most MAX_IMPORTED_TITLE_LENGTH characters."""
+    return " ".join(UNSTORABLE_CHARACTER.sub("", text).split())[:MAX_IMPORTED_TITLE_LENGTH]
 
 
-def _to_utc(value: date, zone: ZoneInfo) -> datetime:
+def _convert_to_utc(value: date, zone: ZoneInfo) -> datetime:
     instant = value if isinstance(value, datetime) else datetime.combine(value, time.min)
     return instant.replace(tzinfo=instant.tzinfo or zone).astimezone(UTC)
 
@@ -79,14 +82,13 @@ def build_occurrence(
     if not all(MIN_YEAR <= boundary.year <= MAX_YEAR for boundary in (start, end)):
         raise ValueError(f"start and end must be in the years {MIN_YEAR} to {MAX_YEAR}.")
     if isinstance(start, datetime) or isinstance(end, datetime):
-        start, end = _to_utc(start, zone), _to_utc(end, zone)
+        start, end = _convert_to_utc(start, zone), _convert_to_utc(end, zone)
         end = max(end, start)
     else:
         end = max(end, start + ONE_DAY)
     title = clean_text(title) or (PRIVATE_TITLE if is_private else FALLBACK_TITLE)
-    return Occurrence(
-        uid=uid.replace("\0", ""), title=title, start=start, end=end, is_private=is_private
-    )
+    uid = UNSTORABLE_CHARACTER.sub("", uid)
+    return Occurrence(uid=uid, title=title, start=start, end=end, is_private=is_private)
 
 
 def build_span(start: date, end: date) -> dict[str, Any]:

@@ -27,16 +27,16 @@ def _read_rows(events: QuerySet[Any], fields: tuple[str, ...]) -> list[Row]:
     return list(events.values(*fields))
 
 
-def _filter_starting_before(window: DateWindow) -> Q:
+def _build_start_filter(window: DateWindow) -> Q:
     return Q(start__lt=window.end) | Q(start_date__lt=window.end_date)
 
 
-def _filter_ending_after(window: DateWindow) -> Q:
+def _build_end_filter(window: DateWindow) -> Q:
     # The second condition keeps an event without duration at the window's first instant.
     return Q(end__gt=window.start) | Q(start=window.start) | Q(end_date__gt=window.start_date)
 
 
-def _localize(boundary: date, zone: ZoneInfo) -> date:
+def _localize_boundary(boundary: date, zone: ZoneInfo) -> date:
     return boundary.astimezone(zone) if isinstance(boundary, datetime) else boundary
 
 
@@ -50,7 +50,7 @@ def _build_row(event: Row, zone: ZoneInfo, occurrence: LocalOccurrence | None = 
         "member_id": event.get("member_id"),
         "calendar_link_ids": [],
         "occurrence_date": occurrence.occurrence_date if occurrence else None,
-        **build_span(_localize(start, zone), _localize(end, zone)),
+        **build_span(_localize_boundary(start, zone), _localize_boundary(end, zone)),
     }
 
 
@@ -59,8 +59,8 @@ def list_local_occurrences(*, household: Household, window: DateWindow) -> Itera
     earliest_until = window.start_date - ZONE_MARGIN - LONGEST_YEAR
     is_running_series = ~Q(repeat=Repeat.NEVER) & ~Q(repeat_until__lt=earliest_until)
     events = Event.objects.filter(
-        _filter_starting_before(window),
-        _filter_ending_after(window) | is_running_series,
+        _build_start_filter(window),
+        _build_end_filter(window) | is_running_series,
         household=household,
     )
     for event in _read_rows(events, LOCAL_FIELDS):
@@ -74,7 +74,7 @@ def list_local_occurrences(*, household: Household, window: DateWindow) -> Itera
 def list_imported_occurrences(*, household: Household, window: DateWindow) -> list[Row]:
     """Return one row for each invitation, with the id of every calendar that holds it."""
     events = ImportedEvent.objects.filter(
-        _filter_starting_before(window), _filter_ending_after(window), household=household
+        _build_start_filter(window), _build_end_filter(window), household=household
     ).order_by("calendar_link__created_at", "calendar_link_id", "title")
     fields = ("id", "title", "external_id", "calendar_link_id", "calendar_link__source")
 

@@ -9,7 +9,7 @@ from starnest.accounts.selectors import is_sole_owner, list_parents
 from starnest.accounts.services import membership
 from starnest.accounts.services.invitations import get_invitation_by_code
 from starnest.accounts.services.tokens import revoke_other_tokens
-from starnest.calendars.services import delete_google_grants
+from starnest.calendars.services.grants import delete_google_grants
 from starnest.core.errors import PermissionDenied
 from starnest.core.jobs import queue_task_on_commit
 from starnest.core.validation import check_row_limit

@@ -5,6 +5,7 @@ import uuid
 
 import pytest
 
+from starnest.calendars.feeds import client as feed_client
 from starnest.calendars.feeds.child_process import FeedFailure, FeedRefusedError
 from starnest.calendars.feeds.download import MAX_FEED_BYTES, download_feed
 from starnest.calendars.models import CalendarLink
@@ -54,6 +55,13 @@ def test_added_feed_has_its_events_at_once(owner_client, tv_client, feed_host):
     swim, trip = get_events(tv_client)
     assert (swim["start"], swim["calendar_link_ids"]) == ("2027-01-12T12:00:00-05:00", [link["id"]])
     assert (trip["start_date"], trip["end_date"]) == ("2027-01-13", "2027-01-14")
+
+
+def test_wait_for_a_child_process_times_out(owner_client, feed_host, settings, monkeypatch):
+    monkeypatch.setattr(feed_client, "_child_process_semaphore", threading.Semaphore(0))
+    settings.CALENDAR_FEED_DOWNLOAD_TIMEOUT_SECONDS = 0.01
+
+    assert add_feed(owner_client, feed_host.url).json()["code"] == "service_unavailable"
 
 
 def test_url_is_neither_stored_in_plain_text_nor_returned(owner_client, feed_host):

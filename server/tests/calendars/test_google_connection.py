@@ -3,7 +3,7 @@ import pytest
 from dev.fakes.google.state import Failure
 from starnest.calendars.google.oauth import SCOPES
 from starnest.calendars.models import GoogleAccount, GoogleAuthorization, PendingRevocation
-from starnest.calendars.services import delete_google_grants
+from starnest.calendars.services.grants import delete_google_grants
 from starnest.calendars.tasks import sync_due_calendars
 from starnest.core.crypto import decrypt_text
 from starnest.households.locking import lock_household

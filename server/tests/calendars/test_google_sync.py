@@ -127,6 +127,14 @@ def test_different_events_at_the_same_hour_stay_apart(link_google, owner_client)
     assert get_event_values(owner_client, "title") == ["Piano", "Swim"]
 
 
+def test_lone_surrogate_does_not_fail_the_sync(link_google, owner_client):
+    events = link_google()
+    events.append(build_google_event("Party \ud83c"))
+
+    assert sync_link(owner_client)["status"] == "ok"
+    assert get_event_values(owner_client, "title") == ["Party"]
+
+
 def test_declined_and_status_entries_are_left_out(link_google, owner_client):
     link_google(
         build_google_event("Declined", attendees=[{"self": True, "responseStatus": "declined"}]),

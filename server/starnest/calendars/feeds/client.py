@@ -15,6 +15,7 @@ import starnest
 from starnest.calendars import errors
 from starnest.calendars.feeds.child_process import FeedFailure
 from starnest.calendars.occurrences import DateWindow, Occurrence
+from starnest.core.errors import ServiceUnavailable
 
 logger = logging.getLogger(__name__)
 
@@ -40,20 +41,23 @@ def _run_module(
     default_error: type[errors.CalendarSourceError],
 ) -> bytes:
     """Return the module's stdout. `arguments` go on stdin, as a command line is not private."""
+    if not _child_process_semaphore.acquire(timeout=timeout_seconds):
+        raise ServiceUnavailable(f"No feed {name} process was free within {timeout_seconds} s.")
     try:
-        with _child_process_semaphore:
-            result = subprocess.run(
-                [sys.executable, "-m", f"starnest.calendars.feeds.{name}"],
-                input=json.dumps(arguments).encode() + b"\n" + body,
-                capture_output=True,
-                timeout=timeout_seconds,
-                cwd=IMPORT_ROOT,
-                check=False,
-            )
+        result = subprocess.run(
+            [sys.executable, "-m", f"starnest.calendars.feeds.{name}"],
+            input=json.dumps(arguments).encode() + b"\n" + body,
+            capture_output=True,
+            timeout=timeout_seconds,
+            cwd=IMPORT_ROOT,
+            check=False,
+        )
     except subprocess.TimeoutExpired as error:
         raise default_error(
             f"The feed {name} exceeded its timeout of {timeout_seconds} s."
         ) from error
+    finally:
+        _child_process_semaphore.release()
 
     log_lines = result.stderr.decode(errors="replace").splitlines()
     if log_lines:

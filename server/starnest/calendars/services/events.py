@@ -8,13 +8,22 @@ from zoneinfo import ZoneInfo
 from django.forms import model_to_dict
 from django.shortcuts import get_object_or_404
 
-from starnest.calendars.models import MAX_LOCAL_EVENTS, Event, Repeat
+from starnest.calendars.models import (
+    MAX_FREQUENT_SERIES,
+    MAX_LOCAL_EVENTS,
+    SPAN_FIELDS,
+    Event,
+    Repeat,
+)
 from starnest.calendars.occurrences import ONE_DAY, DateWindow
 from starnest.calendars.recurrence import expand_series
 from starnest.core.errors import NotFound
 from starnest.core.validation import check_row_limit, find_created_row
 from starnest.households.locking import lock_household
 from starnest.households.models import Household
+
+FREQUENT_REPEATS = (Repeat.DAILY, Repeat.WEEKLY)
+SCHEDULE_FIELDS = (*SPAN_FIELDS, "repeat", "repeat_days")
 
 
 def check_member(household: Household, fields: dict[str, Any]) -> None:
@@ -23,8 +32,15 @@ def check_member(household: Household, fields: dict[str, Any]) -> None:
         get_object_or_404(household.members, pk=fields["member_id"])
 
 
+def _check_series_limit(household: Household, fields: dict[str, Any]) -> None:
+    if fields.get("repeat") in FREQUENT_REPEATS:
+        series = household.events.filter(repeat__in=FREQUENT_REPEATS)
+        check_row_limit(series, limit=MAX_FREQUENT_SERIES, name="daily or weekly events")
+
+
 def _insert_event(household: Household, fields: dict[str, Any]) -> Event:
     check_member(household, fields)
+    _check_series_limit(household, fields)
     check_row_limit(household.events.all(), limit=MAX_LOCAL_EVENTS, name="local events")
     return household.events.create(**fields)
 
@@ -40,6 +56,11 @@ def update_event(*, household_id: UUID, event_id: UUID, fields: dict[str, Any]) 
     with lock_household(household_id) as household:
         event = get_object_or_404(household.events, pk=event_id)
         check_member(household, fields)
+        if event.repeat not in FREQUENT_REPEATS:
+            _check_series_limit(household, fields)
+        if all(getattr(event, name) == fields[name] for name in SCHEDULE_FIELDS):
+            # The household's zone may have changed, and `repeat_days` are days in the stored one.
+            fields = fields | {"timezone": event.timezone}
         for name, value in fields.items():
             setattr(event, name, value)
         if event.repeat != Repeat.NEVER:
