@@ -85,6 +85,14 @@ describe('sync', () => {
         });
     });
 
+    test('a poll that changes nothing does not rewrite the cache', async () => {
+        const { services } = await startClient();
+        await advanceTime(1000);
+        const setItem = jest.spyOn(services.cacheStorage, 'setItem');
+        await advanceTime(61_000);
+        expect(setItem).not.toHaveBeenCalledWith('starnest.queryCache', expect.anything());
+    });
+
     test('a lower version is accepted after a database restore', async () => {
         const { result } = await startClient();
         server.snapshot = buildSnapshot({ version: 2, members: [theo] });

@@ -1,13 +1,15 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { shallow } from 'zustand/shallow';
 
 import { NETWORK_ERROR_CODE } from './ApiError';
 
 const STORAGE_KEY = 'starnest.queryCache';
 // Change this when the shape of a cached answer changes. The cache holds nothing that the server lacks.
 const CACHE_FORMAT_VERSION = '1';
-const PERSIST_THROTTLE_MS = 250;
+// Serializing waits until the change that caused it is on screen.
+const SAVE_DELAY_MS = 500;
 const MAX_RETRY_COUNT = 3;
 const RETRY_BASE_DELAY_MS = 500;
 
@@ -47,15 +49,42 @@ export function createQueryCache(cacheStorage) {
     const persister = createAsyncStoragePersister({
         storage: cacheStorage,
         key: STORAGE_KEY,
-        throttleTime: PERSIST_THROTTLE_MS,
+        throttleTime: 0,
         serialize: serializeCache,
     });
     const persistOptions = { queryClient, persister, buster: CACHE_FORMAT_VERSION };
 
+    function getPersistedData() {
+        const queries = queryClient.getQueryCache().getAll().filter(DEHYDRATE_OPTIONS.shouldDehydrateQuery);
+        return queries.map((query) => query.state.data);
+    }
+
+    /** Unlike persistQueryClientSubscribe(), writes nothing after a poll that changed no data. */
+    function startPersisting() {
+        let savedData = getPersistedData();
+        let timer = null;
+
+        function saveChanges() {
+            timer = null;
+            const data = getPersistedData();
+            if (shallow(data, savedData)) return;
+            savedData = data;
+            persistQueryClientSave({ ...persistOptions, dehydrateOptions: DEHYDRATE_OPTIONS });
+        }
+
+        const unsubscribe = queryClient.getQueryCache().subscribe(() => {
+            timer ??= setTimeout(saveChanges, SAVE_DELAY_MS);
+        });
+        return () => {
+            unsubscribe();
+            clearTimeout(timer);
+        };
+    }
+
     return {
         queryClient,
         restore: () => persistQueryClientRestore({ ...persistOptions, maxAge: Infinity }),
-        startPersisting: () => persistQueryClientSubscribe({ ...persistOptions, dehydrateOptions: DEHYDRATE_OPTIONS }),
+        startPersisting,
         erase() {
             // Unlike queryClient.clear(), a reset also empties the components that observe the query.
             for (const query of queryClient.getQueryCache().getAll()) query.reset();
