@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { buildHousehold, buildSnapshot, NOW } from '../../test/factories';
 import { createErrorReply } from '../../test/mockServer';
@@ -18,6 +18,8 @@ jest.mock('expo-image-manipulator', () => ({
     ImageManipulator: { manipulate: jest.fn() },
     SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
+
+const testOn = (platform) => (Platform.OS === platform ? test : test.skip);
 
 /** Makes every asset decode to `size`. A saved copy's URI names the size that it was resized to and its format. */
 function mockDecodedSize(size) {
@@ -200,7 +202,16 @@ describe('adding', () => {
         expect(screen.getByText(/You have 500 photos/)).toBeOnTheScreen();
     });
 
-    test.each([
+    testOn('android')('opens the system picker for up to 100 photos without a permission', async () => {
+        ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+        await renderPhotos();
+
+        await choosePhotos();
+
+        expect(ImagePicker.launchImageLibraryAsync.mock.calls).toMatchObject([[{ selectionLimit: 100 }]]);
+    });
+
+    testOn('ios').each([
         [{ granted: false }, /can’t see your photos/, 0],
         [{ granted: true, accessPrivileges: 'limited' }, /only the photos you picked/, 1],
     ])('explains the library permission %j and links to the settings', async (permission, message, pickerCount) => {

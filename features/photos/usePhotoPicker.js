@@ -1,10 +1,21 @@
 import * as ImagePicker from 'expo-image-picker';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { MAX_PHOTOS } from '../../constants/limits';
 import { useToast } from '../../hooks/useOverlay';
 import { ApiError } from '../../services/api/ApiError';
 import { countPendingUploads, useUploadQueue } from './useUploads';
+
+// Android's system picker rejects a higher limit.
+const MAX_SELECTION = Platform.OS === 'android' ? 100 : MAX_PHOTOS;
+
+async function requestLibraryAccess() {
+    // Android's system picker needs no permission, and the app declares none, so a request would always be denied.
+    if (Platform.OS === 'android') return 'all';
+    const { granted, accessPrivileges = 'all' } = await ImagePicker.requestMediaLibraryPermissionsAsync();
+    return granted ? accessPrivileges : 'none';
+}
 
 /**
  * Returns `pickPhotos`, which opens the library and queues the choice, and `libraryAccess`: the 'all', 'limited' or
@@ -16,21 +27,21 @@ export function usePhotoPicker(photoCount) {
     const [libraryAccess, setLibraryAccess] = useState(null);
 
     async function pickPhotos() {
-        const selectionLimit = MAX_PHOTOS - photoCount - countPendingUploads(queue.store.getState().uploads);
-        if (selectionLimit <= 0) {
+        const freeCount = MAX_PHOTOS - photoCount - countPendingUploads(queue.store.getState().uploads);
+        if (freeCount <= 0) {
             showErrorToast(new ApiError({ code: 'photo_limit_reached' }));
             return;
         }
 
         try {
-            const { granted, accessPrivileges = 'all' } = await ImagePicker.requestMediaLibraryPermissionsAsync();
-            setLibraryAccess(granted ? accessPrivileges : 'none');
-            if (!granted) return;
+            const access = await requestLibraryAccess();
+            setLibraryAccess(access);
+            if (access === 'none') return;
 
             const { canceled, assets } = await ImagePicker.launchImageLibraryAsync({
                 mediaTypes: ['images'],
                 allowsMultipleSelection: true,
-                selectionLimit,
+                selectionLimit: Math.min(freeCount, MAX_SELECTION),
                 // The originals are resized here, so the picker need not transcode them first.
                 preferredAssetRepresentationMode: 'current',
             });
