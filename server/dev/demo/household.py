@@ -7,7 +7,7 @@ from dev.demo.photos import seed_photos
 from dev.demo.routines import seed_routines
 from dev.routes.subscription import set_subscription_state
 from starnest.accounts.models import Account
-from starnest.accounts.services import create_account
+from starnest.accounts.services.passwords import create_account
 from starnest.core.clock import get_current_time
 from starnest.households.models import Role
 from starnest.households.services import create_household, create_member

@@ -1,17 +1,11 @@
-from typing import Any
-
 from django.urls import path
-from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from dev.fakes.weather import FakeWeatherSource
+from dev.routes.controls import AvailabilitySerializer
 from starnest.core.base_views import PublicView
 from starnest.core.validation import validate_input
-
-
-class AvailabilitySerializer(serializers.Serializer[Any]):
-    available = serializers.BooleanField()
 
 
 class WeatherAvailabilityView(PublicView):
@@ -19,9 +13,8 @@ class WeatherAvailabilityView(PublicView):
         return Response({"available": FakeWeatherSource.is_available})
 
     def post(self, request: Request) -> Response:
-        FakeWeatherSource.is_available = validate_input(AvailabilitySerializer, request.data)[
-            "available"
-        ]
+        fields = validate_input(AvailabilitySerializer, request.data)
+        FakeWeatherSource.is_available = fields["available"]
         return self.get(request)
 
 

@@ -1,14 +1,18 @@
 """Serializer fields. Forms show their messages to parents, so those are plain sentences."""
 
 import math
+from datetime import UTC, datetime
 from typing import Any
 
 import emoji
+from django.utils import timezone
 from rest_framework import serializers
 
 TITLE_MAX_LENGTH = 80
 NOTE_MAX_LENGTH = 200
 EMOJI_MAX_LENGTH = 32
+# A bitmask of weekdays runs from Monday = 1 to Sunday = 64.
+ALL_WEEKDAYS = 0b1111111
 
 
 class TextField(serializers.CharField):
@@ -66,6 +70,24 @@ class FiniteFloatField(serializers.FloatField):
         if not math.isfinite(value):
             self.fail("invalid")
         return value
+
+
+class InstantField(serializers.DateTimeField):
+    """Reads a value without an offset in the current zone. An ambiguous one is the earlier.
+
+    The result is in UTC: in another zone, a time in a repeated hour never equals a stored value.
+    """
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        if timezone.is_naive(value):
+            value = value.replace(tzinfo=timezone.get_current_timezone())
+        return super().enforce_timezone(value)
+
+    def to_internal_value(self, value: Any) -> datetime:
+        try:
+            return super().to_internal_value(value).astimezone(UTC)
+        except OverflowError:
+            self.fail("overflow")
 
 
 class BoundedListField(serializers.ListField):

@@ -83,6 +83,8 @@ def update_member(*, household_id: UUID, member_id: UUID, **fields: Any) -> Memb
 def delete_member(*, household_id: UUID, member_id: UUID) -> None:
     with lock_household(household_id) as household:
         get_object_or_404(household.members, id=member_id).delete()
+        # A period does not cascade from its members, and its note may be about this one.
+        household.excused_periods.filter(members=None).delete()
 
 
 def reorder_members(*, household_id: UUID, member_ids: list[UUID]) -> list[Member]:

@@ -7,6 +7,7 @@ from rest_framework.test import APIClient
 from starnest.calendars.google.oauth import SCOPES
 
 GOOGLE_EMAIL = "alex@example.com"
+SHARED_CALENDAR_ID = "family#1@group.example.com"
 DENTIST = {"title": "Dentist", "start": "2027-01-12T09:30", "end": "2027-01-12T10:00"}
 
 
@@ -100,3 +101,16 @@ def create_event(client, body):
 
 def create_daily_series(client):
     return create_event(client, DENTIST | {"repeat": "daily", "repeat_until": "2027-01-14"})
+
+
+def build_daily_series(time="11:30"):
+    return [build_google_event("Daily", f"2027-01-{day}T{time}:00-05:00") for day in range(11, 16)]
+
+
+def sync_link(client):
+    return client.post("/calendars/sync").json()[0]
+
+
+def update_link(client, **fields):
+    [link] = client.get("/calendars").json()
+    return client.patch(f"/calendars/{link['id']}", fields).json()

@@ -92,6 +92,7 @@ def test_another_household_can_neither_complete_nor_undo(driver, task, outsider_
         ({"completed_at": "2027-01-11T13:05:01Z"}, 422),
         ({"completed_at": "0001-01-01T00:00:00Z"}, 422),
         ({"completed_at": "9999-12-31T23:59:59-12:00"}, 422),
+        ({"completed_at": "9999-12-31T23:59:59"}, 422),
     ],
 )
 def test_completion_range_is_30_days_back_and_5_minutes_ahead(

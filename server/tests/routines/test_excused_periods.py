@@ -2,6 +2,8 @@ from uuid import uuid4
 
 import pytest
 
+from starnest.routines.models import ExcusedPeriod
+from starnest.routines.services import excused_periods
 from tests.factories import MemberFactory
 
 
@@ -110,10 +112,28 @@ def test_period_can_reach_30_days_back_and_a_year_ahead(driver):
         ((2, 1), {}, "last_date"),
         ((0, 13), {"repeats_biweekly": True}, "last_date"),
         ((0, 0), {"member_ids": []}, "member_ids"),
+        ((0, 0), {"member_ids": [uuid4()] * 21}, "member_ids"),
     ],
 )
 def test_invalid_period_names_its_field(driver, offsets, fields, invalid_field):
     assert list(driver.excuse(*offsets, **fields).json()["fields"]) == [invalid_field]
+
+
+def test_past_periods_in_the_snapshot_count_toward_the_limit(driver, monkeypatch):
+    monkeypatch.setattr(excused_periods, "MAX_EXCUSED_PERIODS", 1)
+    driver.excuse(-30)
+
+    assert driver.excuse(-29).json()["code"] == "limit_exceeded"
+
+
+def test_deleting_a_member_deletes_only_the_periods_without_other_members(driver, household):
+    sibling = MemberFactory(household=household)
+    driver.excuse(0, note="In hospital")
+    driver.excuse(1, note="Camping", member_ids=[driver.member_id, sibling.id])
+
+    driver.phone.delete(f"/members/{driver.member_id}")
+
+    assert ExcusedPeriod.objects.get().note == "Camping"
 
 
 def test_member_of_another_household_is_not_found(driver):

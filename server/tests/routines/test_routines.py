@@ -76,6 +76,13 @@ def test_save_over_a_newer_edit_is_refused(driver, routine):
     assert get_titles(driver.get_snapshot()["routines"]) == ["First"]
 
 
+def test_routine_saved_in_the_repeated_hour_of_a_clock_change_can_be_edited(driver, clock):
+    clock.set("2027-11-07T01:30:00-04:00")
+    routine = driver.create_routine()
+
+    assert driver.edit_routine(routine, title="School morning").status_code == 200
+
+
 def test_pausing_makes_an_open_editor_stale(driver, routine):
     paused = driver.phone.patch(f"/routines/{routine['id']}", {"active": False}).json()
 

@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import date, timedelta
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -12,9 +12,8 @@ from starnest.calendars.recurrence import (
     find_first_occurrence,
     get_wall_clock_duration,
 )
-from starnest.core.fields import TITLE_MAX_LENGTH, TextField
+from starnest.core.fields import ALL_WEEKDAYS, TITLE_MAX_LENGTH, InstantField, TextField
 
-ALL_WEEKDAYS = 127
 MAX_DURATION_BY_REPEAT: dict[str, timedelta] = {
     Repeat.DAILY: timedelta(days=1),
     Repeat.WEEKLY: timedelta(days=7),
@@ -26,15 +25,6 @@ MAX_DURATION_BY_REPEAT: dict[str, timedelta] = {
 def validate_year(value: date) -> None:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise serializers.ValidationError(f"Choose a year from {MIN_YEAR} to {MAX_YEAR}.")
-
-
-class WallClockField(serializers.DateTimeField):
-    """Reads a value without an offset in the household's zone. An ambiguous one is the earlier."""
-
-    def enforce_timezone(self, value: datetime) -> datetime:
-        if timezone.is_naive(value):
-            value = value.replace(tzinfo=timezone.get_current_timezone())
-        return super().enforce_timezone(value)
 
 
 class EventOccurrenceSerializer(serializers.Serializer[Any]):
@@ -58,8 +48,8 @@ class SingleEventSerializer(serializers.Serializer[Any]):
     title = TextField(max_length=TITLE_MAX_LENGTH)
     member_id = serializers.UUIDField(allow_null=True, default=None)
     all_day = serializers.BooleanField(default=False)
-    start = WallClockField(allow_null=True, default=None, validators=[validate_year])
-    end = WallClockField(allow_null=True, default=None, validators=[validate_year])
+    start = InstantField(allow_null=True, default=None, validators=[validate_year])
+    end = InstantField(allow_null=True, default=None, validators=[validate_year])
     start_date = serializers.DateField(allow_null=True, default=None, validators=[validate_year])
     end_date = serializers.DateField(
         allow_null=True, default=None, validators=[validate_year], help_text="Exclusive."
@@ -72,8 +62,6 @@ class SingleEventSerializer(serializers.Serializer[Any]):
             raise serializers.ValidationError(dict.fromkeys(missing_names, "Fill this in."))
 
         start, end = attrs[start_name], attrs[end_name]
-        if not attrs["all_day"]:
-            start, end = start.astimezone(UTC), end.astimezone(UTC)
         if end < start or (attrs["all_day"] and end == start):
             raise serializers.ValidationError({end_name: "Choose an end after the start."})
         return attrs | build_span(start, end) | {"timezone": str(timezone.get_current_timezone())}

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from starnest.core.fields import InstantField
 from starnest.routines.limits import MAX_COMPLETIONS_PER_BATCH
 from starnest.routines.models import Source
 
@@ -11,12 +12,12 @@ class CompletionInputSerializer(serializers.Serializer[Any]):
     task_id = serializers.UUIDField()
     member_id = serializers.UUIDField()
     local_date = serializers.DateField()
-    completed_at = serializers.DateTimeField(required=False)
+    completed_at = InstantField(required=False)
 
 
 class CompletionSerializer(CompletionInputSerializer):
     id = serializers.UUIDField()
-    completed_at = serializers.DateTimeField()
+    completed_at = InstantField()
     source = serializers.ChoiceField(Source.choices)  # type: ignore[assignment]
     stars_awarded = serializers.IntegerField()
     undone = serializers.BooleanField()
@@ -31,7 +32,7 @@ class CompletionBatchSerializer(serializers.Serializer[Any]):
 
 
 class UndoSerializer(serializers.Serializer[Any]):
-    undone_at = serializers.DateTimeField(required=False)
+    undone_at = InstantField(required=False)
 
 
 class VersionSerializer(serializers.Serializer[Any]):

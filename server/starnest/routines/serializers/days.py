@@ -4,7 +4,8 @@ from uuid import UUID
 from dateutil.relativedelta import relativedelta
 from rest_framework import serializers
 
-from starnest.core.fields import NOTE_MAX_LENGTH, TextField
+from starnest.core.fields import NOTE_MAX_LENGTH, BoundedListField, TextField
+from starnest.households.models import MAX_MEMBERS
 from starnest.routines.limits import HISTORY_LENGTH
 from starnest.routines.models import ExcusedPeriod
 from starnest.routines.schedule import BIWEEKLY_CYCLE_DAYS
@@ -47,9 +48,10 @@ class ExcusedPeriodInputSerializer(serializers.Serializer[Any]):
     """Needs the household's date as `today` in its context."""
 
     id = serializers.UUIDField(required=False)
-    member_ids = serializers.ListField(
+    member_ids = BoundedListField(
         child=serializers.UUIDField(),
         allow_empty=False,
+        max_length=MAX_MEMBERS,
         error_messages={"empty": "Choose at least one person."},
     )
     first_date = serializers.DateField()

@@ -4,11 +4,10 @@ from typing import Any
 from django.core.validators import MaxValueValidator, MinValueValidator
 from rest_framework import serializers
 
-from starnest.core.fields import TITLE_MAX_LENGTH, EmojiField, TextField
+from starnest.core.fields import ALL_WEEKDAYS, TITLE_MAX_LENGTH, EmojiField, InstantField, TextField
 from starnest.routines.limits import MAX_ROUTINES_PER_BATCH, MAX_TASK_STARS, MAX_TASKS_PER_ROUTINE
 from starnest.routines.models import Block, Recurrence
 
-ALL_WEEKDAYS = 0b1111111
 SCHEDULE_DATE_VALIDATORS = [
     MinValueValidator(date(2000, 1, 1), "Choose a later date."),
     MaxValueValidator(date(2200, 1, 1), "Choose an earlier date."),
@@ -80,7 +79,7 @@ class RoutineCreateSerializer(RoutineInputSerializer):
 
 
 class RoutineReplaceSerializer(RoutineInputSerializer):
-    updated_at = serializers.DateTimeField()
+    updated_at = InstantField()
 
 
 class RoutineBatchSerializer(serializers.Serializer[Any]):

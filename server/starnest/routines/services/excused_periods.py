@@ -5,11 +5,12 @@ from uuid import UUID, uuid4
 
 from django.shortcuts import get_object_or_404
 
+from starnest.core.clock import get_current_time
 from starnest.core.errors import NotFound
 from starnest.core.validation import check_row_limit, find_created_row
 from starnest.households.locking import Change, lock_household, record_change
 from starnest.households.models import Household, Member
-from starnest.routines.limits import MAX_EXCUSED_PERIODS
+from starnest.routines.limits import HISTORY_LENGTH, MAX_EXCUSED_PERIODS
 from starnest.routines.models import ExcusedPeriod
 from starnest.routines.schedule import is_excused
 from starnest.routines.selectors import get_excused_periods_since, get_member
@@ -25,11 +26,11 @@ def create_excused_period(
         members = list(household.members.filter(id__in=member_ids))
         if len(members) != len(set(member_ids)):
             raise NotFound
-        current_periods = get_excused_periods_since(household.last_closed_date)
+        first_date = household.get_local_date(get_current_time()) - HISTORY_LENGTH
         check_row_limit(
-            current_periods.filter(members__household=household).distinct(),
+            get_excused_periods_since(first_date).filter(household=household),
             limit=MAX_EXCUSED_PERIODS,
-            name="current excused periods",
+            name="recent or future excused periods",
         )
         period = household.excused_periods.create(id=id or uuid4(), **fields)
         period.members.set(members)
