@@ -41,6 +41,7 @@ test('sign-up to template routines for two children on a paired TV takes at most
         await getButton(phone, 'Add a child').click();
         await typeInField(phone, 'Name', name);
         await getButton(phone, 'Save').click();
+        await expect(phone.getByRole('button', { name }).first()).toBeVisible();
     }
     await getButton(phone, 'Continue').click();
     await getButton(phone, 'Start trial').click();
