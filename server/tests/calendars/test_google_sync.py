@@ -1,9 +1,12 @@
+from datetime import timedelta
+
 import pytest
 
 from dev.fakes.google.state import Failure
-from starnest.calendars.models import ImportedEvent
+from starnest.calendars.models import CalendarLink, ImportedEvent
 from starnest.calendars.services import sync
 from tests.calendars.builders import (
+    GOOGLE_EMAIL,
     SHARED_CALENDAR_ID,
     build_daily_series,
     build_google_calendar,
@@ -14,6 +17,7 @@ from tests.calendars.builders import (
     sync_link,
     update_link,
 )
+from tests.clock import START_TIME
 
 
 def test_picking_a_calendar_imports_every_page(link_google, tv_client):
@@ -122,6 +126,10 @@ def test_shared_invitation_that_is_private_on_one_calendar_has_no_title(link_goo
         public_copy | {"visibility": "private"}, calendar_id=SHARED_CALENDAR_ID
     )
     link_google(public_copy, other_calendars=[other_calendar])
+    # A merged row starts as the copy of the oldest link.
+    CalendarLink.objects.filter(google_calendar_id=GOOGLE_EMAIL).update(
+        created_at=START_TIME - timedelta(days=1)
+    )
 
     assert get_event_values(tv_client, "title") == ["Busy"]
 
