@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -11,29 +12,40 @@ import NativeDatePicker from './NativeDatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => {
     const { View } = require('react-native');
-    return function MockSystemPicker(pickerProps) {
-        return <View testID="system-picker" {...pickerProps} />;
+    return {
+        __esModule: true,
+        default: (pickerProps) => <View testID="system-picker" {...pickerProps} />,
+        DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
     };
 });
 
-async function openPicker(Field, value) {
-    const onChange = jest.fn();
-    render(
+const isAndroid = Platform.OS === 'android';
+
+function TestProviders({ children }) {
+    return (
         <ServicesContext value={{ DatePicker: NativeDatePicker }}>
             <SafeAreaInsetsContext value={{ top: 0, bottom: 0 }}>
-                <OverlayProvider>
-                    <Field label="Starts" value={value} onChange={onChange} />
-                </OverlayProvider>
+                <OverlayProvider>{children}</OverlayProvider>
             </SafeAreaInsetsContext>
-        </ServicesContext>,
+        </ServicesContext>
     );
+}
+
+async function openPicker(Field, value) {
+    const onChange = jest.fn();
+    DateTimePickerAndroid.open.mockClear();
+    render(<Field label="Starts" value={value} onChange={onChange} />, { wrapper: TestProviders });
     await pressControl(/^Starts/);
     return onChange;
 }
 
+function getPickerProps() {
+    return isAndroid ? DateTimePickerAndroid.open.mock.lastCall[0] : screen.getByTestId('system-picker').props;
+}
+
 async function confirmPicker(date) {
-    fireEvent(screen.getByTestId('system-picker'), 'valueChange', {}, date);
-    if (Platform.OS === 'ios') await pressControl('Done');
+    act(() => getPickerProps().onValueChange({}, date));
+    if (!isAndroid) await pressControl('Done');
 }
 
 test('a date field reports the picked calendar date', async () => {
@@ -55,9 +67,17 @@ test('a time field reports the picked minute of the day', async () => {
 test('a dismissed picker closes without a change', async () => {
     const onChange = await openPicker(DateField, '2027-01-12');
 
-    if (Platform.OS === 'ios') await pressControl('Close');
-    else fireEvent(screen.getByTestId('system-picker'), 'dismiss');
+    if (isAndroid) act(() => getPickerProps().onDismiss());
+    else await pressControl('Close');
 
     expect(screen.queryByTestId('system-picker')).toBeNull();
     expect(onChange).not.toHaveBeenCalled();
+});
+
+test('a render of the form does not reopen the Android dialog', async () => {
+    const onChange = await openPicker(DateField, '2027-01-12');
+
+    screen.rerender(<DateField label="Starts" value="2027-01-12" onChange={onChange} />);
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
 });
