@@ -1,18 +1,21 @@
 import { useEffect, useMemo, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { OverlayActionsContext, OverlayStateContext } from '../../hooks/useOverlay';
 import { playErrorHaptic } from '../../services/haptics';
 import { getErrorMessage } from '../../utils/errorMessages';
-import OverlayOutlet from './OverlayOutlet';
+import ConfirmationPanel from './ConfirmationPanel';
+import SheetModal from './SheetModal';
+import Toast from './Toast';
 
 const TOAST_DURATION_MS = 5000;
 
-/** Holds the current confirmation, the current toast and the stack of open sheets. */
+/** Holds the confirmation, the toast and the stack of open sheets. An open Sheet draws the first two. */
 export default function OverlayProvider({ children }) {
     const [confirmation, setConfirmation] = useState(null);
     const [toast, setToast] = useState(null);
     const [sheetIds, setSheetIds] = useState([]);
+    const hasOpenSheet = sheetIds.length > 0;
 
     const actions = useMemo(() => {
         function showToast(message, options) {
@@ -28,6 +31,7 @@ export default function OverlayProvider({ children }) {
             },
             hideToast: () => setToast(null),
             async confirm(options) {
+                Keyboard.dismiss();
                 const isConfirmed = await new Promise((onAnswer) => setConfirmation({ ...options, onAnswer }));
                 setConfirmation(null);
                 return isConfirmed;
@@ -49,7 +53,12 @@ export default function OverlayProvider({ children }) {
         <OverlayActionsContext value={actions}>
             <OverlayStateContext value={{ confirmation, toast, topSheetId: sheetIds.at(-1) }}>
                 {children}
-                <OverlayOutlet />
+                {!hasOpenSheet && toast && <Toast {...toast} />}
+                {!hasOpenSheet && confirmation && (
+                    <SheetModal title={confirmation.title} onRequestClose={() => confirmation.onAnswer(false)}>
+                        <ConfirmationPanel {...confirmation} />
+                    </SheetModal>
+                )}
             </OverlayStateContext>
         </OverlayActionsContext>
     );
