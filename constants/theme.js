@@ -43,6 +43,7 @@ export const COLOR_PRESETS = [
     { name: 'Pink', color: '#F48FB1' },
     { name: 'Yellow', color: '#FFD54F' },
 ];
+export const PRESET_COLORS = COLOR_PRESETS.map((preset) => preset.color);
 
 // Outfit has Latin glyphs only. Phones and TVs fall back to their sans-serif font, and browsers need it named.
 const FONT_FALLBACK = Platform.OS === 'web' ? ', sans-serif' : '';
@@ -72,10 +73,12 @@ export const TYPOGRAPHY = {
     },
 };
 
+export const MAX_FONT_SCALE = 2;
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28, screen: 20 };
 
 export const RADII = { tile: 10, input: 16, card: 20, sheet: 28, capsule: 999 };
 
 export const SIZES = { touchTarget: 44, button: 54, input: 54, row: 52, tabBar: 66 };
 
-export const MOTION = { fadeMs: 180, sheetMs: 280, spring: { damping: 18, stiffness: 220, mass: 1 } };
+export const MOTION = { fadeMs: 180, sheetMs: 280 };

@@ -1,8 +1,7 @@
+import { hasAccess } from '../utils/hasAccess';
 import { useAccount } from './useAccount';
 import { useSession } from './useSession';
 import { useSnapshot } from './useSnapshot';
-
-const INACTIVE_SUBSCRIPTION_STATES = new Set(['none', 'expired']);
 
 /**
  * Returns the state that decides which phone routes exist. A household counts as subscribed until its snapshot
@@ -19,5 +18,5 @@ export function useAccessState() {
     if (!account) return 'loading';
     if (account.needs_review) return 'needsReview';
     if (!account.household_id) return 'noHousehold';
-    return INACTIVE_SUBSCRIPTION_STATES.has(subscriptionState) ? 'unsubscribed' : 'subscribed';
+    return hasAccess(subscriptionState) ? 'subscribed' : 'unsubscribed';
 }

@@ -1,12 +1,13 @@
 // The server's twin of this module is starnest/routines/schedule.py. test/scheduleCases.json tests both.
+import { DAYS_PER_WEEK } from '../constants/time';
 import { addDaysToDate, countDaysBetween, getWeekdayIndex } from './localTime';
+import { getWeekStart, hasWeekday } from './weekdays';
 
 export const BLOCKS = ['morning', 'afternoon', 'evening'];
 
 const AFTERNOON_START_MINUTE = 12 * 60;
 const EVENING_START_MINUTE = 17 * 60;
 const BIWEEKLY_CYCLE_DAYS = 14;
-const DAYS_PER_WEEK = 7;
 
 export function getBlockAt(minuteOfDay) {
     if (minuteOfDay < AFTERNOON_START_MINUTE) {
@@ -20,7 +21,7 @@ function isInCycle({ date, firstDate, activeDayCount }) {
     return elapsedDays >= 0 && elapsedDays % BIWEEKLY_CYCLE_DAYS < activeDayCount;
 }
 
-export function isInExcusedPeriod(period, date) {
+function isInExcusedPeriod(period, date) {
     if (!period.repeats_biweekly) {
         return period.first_date <= date && date <= period.last_date;
     }
@@ -41,12 +42,11 @@ export function isRoutineScheduled(routine, date) {
     if (routine.recurrence === 'once') {
         return routine.anchor_date === date;
     }
-    if ((routine.days & (1 << getWeekdayIndex(date))) === 0) {
+    if (!hasWeekday(routine.days, getWeekdayIndex(date))) {
         return false;
     }
     if (routine.recurrence === 'biweekly') {
-        const anchorMonday = addDaysToDate(routine.anchor_date, -getWeekdayIndex(routine.anchor_date));
-        return isInCycle({ date, firstDate: anchorMonday, activeDayCount: DAYS_PER_WEEK });
+        return isInCycle({ date, firstDate: getWeekStart(routine.anchor_date), activeDayCount: DAYS_PER_WEEK });
     }
     return true;
 }

@@ -18,7 +18,7 @@ const EMOJI_BY_ICON = {
     thunderstorm: '⛈️',
 };
 
-export function formatTemperature(celsius, units) {
+function formatTemperature(celsius, units) {
     return `${Math.round(units === 'imperial' ? celsius * 1.8 + 32 : celsius)}°`;
 }
 

@@ -36,6 +36,7 @@ export default function CodeInput({ label, value, onChange, length = PAIRING_COD
                 autoCorrect={false}
                 caretHidden
                 keyboardAppearance="dark"
+                keyboardType="ascii-capable"
                 selectionColor={COLORS.transparent}
                 style={styles.input}
                 {...inputProps}

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { COLOR_PRESETS, COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { COLOR_PRESETS, COLORS, PRESET_COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
 import { getColorPalette } from '../../utils/color';
 import AccentFill from '../AccentFill';
 import Icon from '../Icon';
 import Choice from './Choice';
 import ColorWheelSheet from './ColorWheelSheet';
 
-const PRESET_COLORS = COLOR_PRESETS.map((preset) => preset.color);
 // Below this window width, one row of swatches would make each narrower than a touch target.
 const MIN_SINGLE_ROW_WIDTH = 384;
 

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { nameSchema } from '../../utils/textSchemas';
+import { nameSchema } from '../../utils/fieldSchemas';
 import FormSheet from './FormSheet';
 import FormTextField from './FormTextField';
 

@@ -51,8 +51,10 @@ const styles = StyleSheet.create({
         gap: 6,
         minHeight: SIZES.touchTarget,
         paddingHorizontal: SPACING.xs,
+        borderWidth: 1,
+        borderColor: COLORS.transparent,
         borderRadius: RADII.capsule,
     },
     equalWidth: { flex: 1 },
-    selected: { backgroundColor: COLORS.glassStrong },
+    selected: { borderColor: COLORS.outline, backgroundColor: COLORS.glassStrong },
 });

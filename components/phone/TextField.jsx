@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { COLORS, FONTS, SIZES, SPACING } from '../../constants/theme';
+import { COLORS, FONTS, MAX_FONT_SCALE, SIZES, SPACING } from '../../constants/theme';
 import Icon from '../Icon';
 import Field from './Field';
 import IconButton from './IconButton';
@@ -36,7 +36,7 @@ export default function TextField({
                 <TextInput
                     aria-label={label}
                     keyboardAppearance="dark"
-                    maxFontSizeMultiplier={2}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     placeholderTextColor={COLORS.textSecondary}
                     selectionColor={COLORS.accentText}
                     secureTextEntry={isPassword && !isRevealed}

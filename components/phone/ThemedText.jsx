@@ -1,8 +1,7 @@
 import { Text } from 'react-native';
 
-import { COLORS, TYPOGRAPHY } from '../../constants/theme';
+import { COLORS, MAX_FONT_SCALE, TYPOGRAPHY } from '../../constants/theme';
 
-const MAX_FONT_SCALE = 2;
 // Titles start large, and at twice their size one word no longer fits on a line.
 const MAX_TITLE_FONT_SCALE = 1.4;
 const SECONDARY_VARIANTS = new Set(['detail', 'caption', 'section']);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SIZES } from '../../constants/theme';
 import { WEEKDAY_NAMES } from '../../constants/weekdays';
 import { getColorPalette } from '../../utils/color';
+import { hasWeekday } from '../../utils/weekdays';
 import Choice from './Choice';
 import ThemedText from './ThemedText';
 
@@ -12,15 +13,14 @@ export default function WeekdayPicker({ label, value, onChange, color = COLORS.a
     return (
         <View role="group" aria-label={label} style={styles.row}>
             {WEEKDAY_NAMES.map((name, index) => {
-                const bit = 1 << index;
-                const isSelected = (value & bit) !== 0;
+                const isSelected = hasWeekday(value, index);
                 return (
                     <Choice
                         key={name}
                         role="checkbox"
                         label={name}
                         isSelected={isSelected}
-                        onPress={() => onChange(value ^ bit)}
+                        onPress={() => onChange(value ^ (1 << index))}
                         style={[styles.day, isSelected && { backgroundColor: accent }]}
                     >
                         <ThemedText variant="label" color={isSelected ? ink : COLORS.textSecondary}>

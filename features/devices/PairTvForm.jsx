@@ -19,7 +19,7 @@ import { COLORS } from '../../constants/theme';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { playSuccessHaptic } from '../../services/haptics';
 import { navigateBack } from '../../services/navigation';
-import { nameSchema } from '../../utils/textSchemas';
+import { nameSchema } from '../../utils/fieldSchemas';
 import QrScannerSheet from './QrScannerSheet';
 import { usePairTv, useTvDevices } from './useTvDevices';
 
@@ -88,6 +88,7 @@ export default function PairTvForm({ initialCode }) {
                 name="code"
                 label="Code on the TV"
                 returnKeyType="next"
+                submitBehavior="submit"
                 onSubmitEditing={() => form.setFocus('name')}
             />
             <Button label="Scan the code" icon="maximize" variant="secondary" onPress={() => setIsScannerOpen(true)} />

@@ -26,7 +26,7 @@ export default function MemberEditorScreen() {
                 {() => (
                     <EmptyState
                         emoji="🔍"
-                        title="This member isn’t here"
+                        title="That member is gone"
                         message="Another parent may have deleted them."
                         actionLabel="Go back"
                         onAction={navigateBack}

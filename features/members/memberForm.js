@@ -2,8 +2,9 @@ import { object, string } from 'yup';
 
 import { EMOJI_CATEGORIES } from '../../constants/emoji';
 import { MAX_MEMBER_NAME_LENGTH } from '../../constants/limits';
-import { COLOR_PRESETS } from '../../constants/theme';
-import { createTextSchema } from '../../utils/textSchemas';
+import { PRESET_COLORS } from '../../constants/theme';
+import { createTextSchema } from '../../utils/fieldSchemas';
+import { findUnusedValue } from '../../utils/findUnusedValue';
 
 const SUGGESTED_AVATAR_COUNT = 12;
 
@@ -23,18 +24,12 @@ export const memberSchema = object({
     role: string().required(),
 });
 
-function findUnusedValue(candidates, usedValues) {
-    const unusedValue = candidates.find((candidate) => !usedValues.includes(candidate));
-    return unusedValue ?? candidates[usedValues.length % candidates.length];
-}
-
 /** Returns the values of a new member, with a color and an avatar that none of `members` has. */
 export function getNewMemberValues(members, role) {
-    const presetColors = COLOR_PRESETS.map((preset) => preset.color);
     return {
         name: '',
         color: findUnusedValue(
-            presetColors,
+            PRESET_COLORS,
             members.map((member) => member.color.toUpperCase()),
         ),
         avatar: findUnusedValue(

@@ -190,7 +190,7 @@ test('a full household explains the limit instead of opening the editor', async 
 test('a link to a deleted member says so', async () => {
     await renderPhone({ path: `/members/edit?id=${mira.id}` });
 
-    expect(screen.getByText('This member isn’t here')).toBeOnTheScreen();
+    expect(screen.getByText('That member is gone')).toBeOnTheScreen();
 });
 
 test('an editor that a link opened closes after Save', async () => {

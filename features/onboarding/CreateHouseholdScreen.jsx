@@ -19,7 +19,7 @@ import StackScreen from '../../components/phone/StackScreen';
 import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { nameSchema } from '../../utils/textSchemas';
+import { nameSchema } from '../../utils/fieldSchemas';
 import { useSignOut } from '../account/useSignOut';
 import CitySheet from '../settings/CitySheet';
 import { CLOCK_FORMAT_OPTIONS, formatTimeZone, UNIT_OPTIONS } from '../settings/householdForm';

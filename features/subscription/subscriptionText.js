@@ -13,10 +13,6 @@ export const STATE_APPEARANCES = {
     expired: { title: 'Subscription ended', emoji: '🔒', tintColor: COLORS.warning },
 };
 
-export function hasAccess(state) {
-    return state !== 'none' && state !== 'expired';
-}
-
 /** Returns a sentence about what happens next, such as "Renews on 12 February 2027". */
 export function describeRenewal({ state, expires_at, period_ends_at, will_renew }, utcOffsets) {
     if (state === 'none') return 'Subscribe to turn on your dashboard';

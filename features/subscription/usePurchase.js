@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../../constants/time';
 import { useApi } from '../../hooks/useApi';
 import { useHouseholdMutation } from '../../hooks/useHouseholdMutation';
 import { useServices } from '../../hooks/useServices';
-import { hasAccess } from './subscriptionText';
+import { hasAccess } from '../../utils/hasAccess';
 
 // The server waits for the store, which can take 30 s for each of two requests.
 const VERIFICATION_TIMEOUT_MS = MINUTE_MS;

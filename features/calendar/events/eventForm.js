@@ -1,11 +1,11 @@
 // The editor's values. Unlike the API's, `end_date` is inclusive, and a timed event has a date and a minute of the day.
 import { number, object, string } from 'yup';
 
-import { MAX_TITLE_LENGTH } from '../../../constants/limits';
 import { parseEventTime } from '../../../utils/agenda';
-import { addDaysToDate, countDaysBetween, getWeekdayIndex } from '../../../utils/localTime';
-import { createTextSchema } from '../../../utils/textSchemas';
+import { createTitleSchema } from '../../../utils/fieldSchemas';
+import { addDaysToDate, countDaysBetween } from '../../../utils/localTime';
 import { serializeTimeOfDay } from '../../../utils/timeOfDay';
+import { getWeekdayBit } from '../../../utils/weekdays';
 
 const MINUTES_PER_DAY = 24 * 60;
 const DEFAULT_START_MINUTE = 9 * 60;
@@ -16,12 +16,8 @@ function getDurationMinutes({ start_date, start_minute, end_date, end_minute }) 
     return countDaysBetween(start_date, end_date) * MINUTES_PER_DAY + end_minute - start_minute;
 }
 
-function getWeekdayBit(date) {
-    return 1 << getWeekdayIndex(date);
-}
-
 export const eventSchema = object({
-    title: createTextSchema(MAX_TITLE_LENGTH).required('Give the event a title.'),
+    title: createTitleSchema('Give the event a title.'),
     end_date: string().test('isAfterStart', 'Choose an end after the start.', (endDate, { parent }) =>
         parent.all_day ? endDate >= parent.start_date : getDurationMinutes(parent) >= 0,
     ),

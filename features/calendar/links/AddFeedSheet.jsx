@@ -5,11 +5,12 @@ import { object, string } from 'yup';
 
 import FormSheet from '../../../components/phone/FormSheet';
 import FormTextField from '../../../components/phone/FormTextField';
-import { COLOR_PRESETS } from '../../../constants/theme';
+import { PRESET_COLORS } from '../../../constants/theme';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useToast } from '../../../hooks/useOverlay';
+import { nameSchema } from '../../../utils/fieldSchemas';
+import { findUnusedValue } from '../../../utils/findUnusedValue';
 import { generateId } from '../../../utils/generateId';
-import { nameSchema } from '../../../utils/textSchemas';
 import { CALENDAR_FETCH_TIMEOUT_MS, useCalendarMutation, useCalendars } from '../useCalendars';
 import CalendarFields from './CalendarFields';
 
@@ -20,18 +21,16 @@ const feedSchema = object({
     name: nameSchema,
 });
 
-function findUnusedColor(links) {
-    const usedColors = links.map(({ color }) => color);
-    return (COLOR_PRESETS.findLast(({ color }) => !usedColors.includes(color)) ?? COLOR_PRESETS[0]).color;
-}
+// Members take the presets from the start, so calendars take them from the end.
+const CALENDAR_COLORS = [...PRESET_COLORS].reverse();
 
 export default function AddFeedSheet({ onClose }) {
     const [id] = useState(generateId);
     const { showToast } = useToast();
-    const links = useCalendars().data ?? [];
+    const usedColors = useCalendars().data?.map((link) => link.color) ?? [];
     const form = useForm({
         resolver: yupResolver(feedSchema),
-        defaultValues: { url: '', name: '', color: findUnusedColor(links), member_id: null },
+        defaultValues: { url: '', name: '', color: findUnusedValue(CALENDAR_COLORS, usedColors), member_id: null },
     });
     const addFeed = useCalendarMutation((api, body) =>
         api.POST('/calendars/feeds', { body, timeoutMs: CALENDAR_FETCH_TIMEOUT_MS }),
@@ -61,6 +60,7 @@ export default function AddFeedSheet({ onClose }) {
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="next"
+                submitBehavior="submit"
                 onSubmitEditing={() => form.setFocus('name')}
             />
             <CalendarFields control={form.control} />

@@ -60,7 +60,7 @@ function CalendarSections({ links, googleAccounts }) {
             )}
             {links.length > 0 && <SectionLabel title="Add more" />}
             {isFull ? (
-                <Banner message={`There’s room for ${MAX_CALENDARS} calendars. Remove one to add another.`} />
+                <Banner message={`A household has room for ${MAX_CALENDARS} calendars. Remove one first.`} />
             ) : (
                 <AddCalendarGroup onAddFeed={() => setIsAddingFeed(true)} />
             )}

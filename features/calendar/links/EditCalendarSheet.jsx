@@ -9,7 +9,7 @@ import ListGroup from '../../../components/phone/ListGroup';
 import ToggleRow from '../../../components/phone/ToggleRow';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useConfirm, useToast } from '../../../hooks/useOverlay';
-import { nameSchema } from '../../../utils/textSchemas';
+import { nameSchema } from '../../../utils/fieldSchemas';
 import { useCalendarMutation, useUpdateCalendar } from '../useCalendars';
 import CalendarFields from './CalendarFields';
 

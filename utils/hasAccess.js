@@ -1,0 +1,3 @@
+export function hasAccess(subscriptionState) {
+    return subscriptionState !== 'none' && subscriptionState !== 'expired';
+}
