@@ -11,7 +11,6 @@ urlpatterns = [
     path("", include("starnest.rewards.urls")),
     path("", include("starnest.calendars.urls")),
     path("", include("starnest.photos.urls")),
-    path("", include("starnest.weather.urls")),
     path("", include("starnest.privacy.urls")),
 ]
 

@@ -4,6 +4,7 @@ from django.core.files.uploadedfile import UploadedFile
 from rest_framework import serializers
 
 from starnest.core.errors import PayloadTooLarge
+from starnest.core.fields import BoundedListField
 from starnest.photos.models import MAX_PHOTOS, MAX_UPLOAD_BYTES, Photo
 
 
@@ -24,6 +25,4 @@ class PhotoUploadSerializer(serializers.Serializer[Any]):
 
 
 class PhotoIdsSerializer(serializers.Serializer[Any]):
-    photo_ids = serializers.ListField(
-        child=serializers.UUIDField(), min_length=1, max_length=MAX_PHOTOS
-    )
+    photo_ids = BoundedListField(child=serializers.UUIDField(), min_length=1, max_length=MAX_PHOTOS)
