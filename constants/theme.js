@@ -74,6 +74,8 @@ export const TYPOGRAPHY = {
 };
 
 export const MAX_FONT_SCALE = 2;
+// Titles start large, and at twice their size one word no longer fits on a line.
+export const MAX_TITLE_FONT_SCALE = 1.4;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28, screen: 20 };
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { applyOpacity, getColorPalette } from '../../utils/color';
 import Icon from '../Icon';
 import ThemedText from './ThemedText';
@@ -10,14 +11,25 @@ import Touchable from './Touchable';
 /** An inline notice. `tone` is info, success, warning or error. */
 export default function Banner({ message, tone = 'info', icon = TONES[tone].icon, actionLabel, onAction, style }) {
     const { accent, tint } = getColorPalette(TONES[tone].color);
+    const isLargeText = useIsLargeText();
     return (
-        <View style={[styles.banner, { backgroundColor: tint, borderColor: applyOpacity(accent, 0.35) }, style]}>
+        <View
+            style={[
+                styles.banner,
+                isLargeText && styles.wrapping,
+                { backgroundColor: tint, borderColor: applyOpacity(accent, 0.35) },
+                style,
+            ]}
+        >
             <Icon name={icon} size={18} color={accent} />
             <ThemedText role={tone === 'error' ? 'alert' : undefined} aria-live="polite" style={styles.message}>
                 {message}
             </ThemedText>
             {Boolean(actionLabel) && (
-                <Touchable onPress={() => onAction()} style={styles.action}>
+                <Touchable
+                    onPress={() => onAction()}
+                    style={[styles.action, isLargeText ? styles.actionBelow : styles.actionBeside]}
+                >
                     <ThemedText variant="label" color={accent}>
                         {actionLabel}
                     </ThemedText>
@@ -36,6 +48,9 @@ const styles = StyleSheet.create({
         borderWidth: 1,
         borderRadius: RADII.card,
     },
+    wrapping: { flexWrap: 'wrap', rowGap: 0 },
     message: { flex: 1, paddingVertical: SPACING.md, fontSize: 14, lineHeight: 19 },
-    action: { justifyContent: 'center', minWidth: SIZES.touchTarget, maxWidth: '45%', minHeight: SIZES.touchTarget },
+    action: { justifyContent: 'center', minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget },
+    actionBeside: { maxWidth: '45%' },
+    actionBelow: { width: '100%', alignItems: 'flex-end' },
 });

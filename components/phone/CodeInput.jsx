@@ -19,9 +19,7 @@ export default function CodeInput({ label, value, onChange, length = PAIRING_COD
                         key={index}
                         style={[inputStyles.box, styles.cell, index === activeIndex && inputStyles.focused]}
                     >
-                        <ThemedText variant="headline" maxFontSizeMultiplier={1.4}>
-                            {value[index]}
-                        </ThemedText>
+                        <ThemedText variant="headline">{value[index]}</ThemedText>
                     </View>
                 ))}
             </View>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { applyOpacity } from '../../utils/color';
 import Icon from '../Icon';
 import ThemedText from './ThemedText';
@@ -22,6 +23,9 @@ export default function ListRow({
     isDestructive,
     ...touchableProps
 }) {
+    const isLargeText = useIsLargeText();
+    const hasValue = value !== undefined;
+    const contentStyle = [styles.content, isLargeText && styles.wideContent];
     const content = (
         <>
             {leading}
@@ -32,9 +36,10 @@ export default function ListRow({
             )}
             <View style={styles.labels}>
                 <ThemedText color={isDestructive ? COLORS.error : COLORS.text}>{title}</ThemedText>
+                {hasValue && isLargeText && <ThemedText variant="detail">{value}</ThemedText>}
                 {Boolean(subtitle) && <ThemedText variant="caption">{subtitle}</ThemedText>}
             </View>
-            {value !== undefined && (
+            {hasValue && !isLargeText && (
                 <ThemedText variant="detail" align="right" numberOfLines={2} style={styles.value}>
                     {value}
                 </ThemedText>
@@ -47,13 +52,13 @@ export default function ListRow({
         </>
     );
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, isLargeText && styles.wrappingRow]}>
             {onPress ? (
-                <Touchable onPress={onPress} style={styles.content} {...touchableProps}>
+                <Touchable onPress={onPress} style={contentStyle} {...touchableProps}>
                     {content}
                 </Touchable>
             ) : (
-                <View style={styles.content}>{content}</View>
+                <View style={contentStyle}>{content}</View>
             )}
             {accessory}
         </View>
@@ -77,6 +82,9 @@ const styles = StyleSheet.create({
         minHeight: SIZES.row,
         paddingVertical: 10,
     },
+    // With large text, a wide accessory moves below the labels.
+    wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingVertical: SPACING.xs },
+    wideContent: { minWidth: '70%' },
     iconTile: {
         alignItems: 'center',
         justifyContent: 'center',

@@ -1,15 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import Icon from '../Icon';
 import Choice from './Choice';
 import ThemedText from './ThemedText';
 
-const STACKED_FONT_SCALE = 1.3;
+const MAX_UNSTACKED_LABEL_LENGTH = 2;
 
-/** `options` are `{ value, label, icon? }`. With large text the segments are stacked. */
+/** `options` are `{ value, label, icon? }`. With large text, segments that hold words are stacked. */
 export default function SegmentedControl({ label, options, value, onChange }) {
-    const isStacked = useWindowDimensions().fontScale > STACKED_FONT_SCALE;
+    const isStacked = useIsLargeText() && options.some((option) => option.label.length > MAX_UNSTACKED_LABEL_LENGTH);
     return (
         <View role="radiogroup" aria-label={label} style={[styles.track, isStacked && styles.stacked]}>
             {options.map((option) => {

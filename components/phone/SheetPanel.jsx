@@ -23,6 +23,8 @@ export default function SheetPanel({ title, onClose, footer, isScrollable = true
     const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offsetY.get() / windowHeight }));
     useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
 
+    const contentStyle = [styles.content, footer && styles.aboveFooter];
+
     const dragGesture = Gesture.Pan()
         .runOnJS(true)
         .activeOffsetY(SPACING.sm)
@@ -61,11 +63,11 @@ export default function SheetPanel({ title, onClose, footer, isScrollable = true
                         </View>
                     </GestureDetector>
                     {isScrollable ? (
-                        <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
+                        <SheetScrollView contentContainerStyle={contentStyle}>{children}</SheetScrollView>
                     ) : (
-                        <View style={[styles.content, isTall && styles.fill]}>{children}</View>
+                        <View style={[contentStyle, isTall && styles.fill]}>{children}</View>
                     )}
-                    {footer && <View style={styles.content}>{footer}</View>}
+                    {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
                 </Animated.View>
             </KeyboardAvoidingView>
         </View>
@@ -99,4 +101,6 @@ const styles = StyleSheet.create({
     },
     title: { flex: 1, fontSize: 21, lineHeight: 27 },
     content: { gap: SPACING.md, paddingHorizontal: SPACING.screen, paddingBottom: SPACING.xl },
+    aboveFooter: { paddingBottom: SPACING.sm },
+    footer: { paddingTop: SPACING.md },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, SIZES, SPACING } from '../../constants/theme';
+import { COLORS, MAX_TITLE_FONT_SCALE, SIZES, SPACING } from '../../constants/theme';
 import { navigateBack } from '../../services/navigation';
 import ConnectionNotice from './ConnectionNotice';
 import IconButton from './IconButton';
@@ -35,7 +35,13 @@ export default function StackScreen({
                     {navigationButton && <IconButton {...navigationButton} onPress={() => onBack()} />}
                 </View>
                 {Boolean(title) && (
-                    <ThemedText variant="cardTitle" role="heading" align="center" numberOfLines={2}>
+                    <ThemedText
+                        variant="cardTitle"
+                        role="heading"
+                        align="center"
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                    >
                         {title}
                     </ThemedText>
                 )}

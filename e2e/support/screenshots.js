@@ -21,9 +21,9 @@ async function captureViewports(page, fileName, viewports) {
     }
 }
 
-/** Writes screenshots/phone/<name>-360.png and -430.png. */
-function capturePhone(page, name) {
-    return captureViewports(page, `phone/${name}`, PHONE_VIEWPORTS);
+/** Writes screenshots/phone/<name>-<width>.png for each of `viewports`. */
+function capturePhone(page, name, viewports = PHONE_VIEWPORTS) {
+    return captureViewports(page, `phone/${name}`, viewports);
 }
 
 /** Writes screenshots/tv/<name>-960.png and -1920.png. */

@@ -4,7 +4,7 @@ import AccentFill from '../../components/AccentFill';
 import ColorBar from '../../components/ColorBar';
 import Choice from '../../components/phone/Choice';
 import ThemedText from '../../components/phone/ThemedText';
-import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { COLORS, MAX_FONT_SCALE, RADII, SIZES, SPACING } from '../../constants/theme';
 import { formatCount } from '../../utils/formatCount';
 import { formatDate } from '../../utils/formatTime';
 
@@ -38,8 +38,10 @@ function DayButton({ day, minWidth, isSelected, onPress }) {
 }
 
 export default function DayStrip({ days, selectedDate, onSelect }) {
-    const contentWidth = useWindowDimensions().width - 2 * SPACING.screen;
-    const minWidth = Math.max(SIZES.touchTarget, (contentWidth + DAY_GAP) / VISIBLE_DAY_COUNT - DAY_GAP);
+    const { width, fontScale } = useWindowDimensions();
+    const contentWidth = width - 2 * SPACING.screen;
+    const minTextWidth = SIZES.touchTarget * Math.min(fontScale, MAX_FONT_SCALE);
+    const minWidth = Math.max(SIZES.touchTarget, minTextWidth, (contentWidth + DAY_GAP) / VISIBLE_DAY_COUNT - DAY_GAP);
 
     return (
         <ScrollView

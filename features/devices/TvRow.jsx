@@ -5,19 +5,31 @@ import ListRow from '../../components/phone/ListRow';
 import ThemedText from '../../components/phone/ThemedText';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useHouseholdTime } from '../../hooks/useHouseholdTime';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatElapsedTime } from '../../utils/formatTime';
 
 export default function TvRow({ device, onPress }) {
     const elapsedTime = useHouseholdTime(({ nowMs }) => formatElapsedTime(nowMs - Date.parse(device.last_seen_at)));
+    const isLargeText = useIsLargeText();
+    const statusLabel = device.is_online ? 'Online' : 'Offline';
     const trailing = (
         <View style={styles.status}>
             {device.is_online && <View style={styles.onlineDot} />}
-            <ThemedText variant="detail">{device.is_online ? 'Online' : 'Offline'}</ThemedText>
+            {!isLargeText && <ThemedText variant="detail">{statusLabel}</ThemedText>}
             <Icon name="chevron-right" size={18} color={COLORS.textSecondary} />
         </View>
     );
     const subtitle = device.is_online ? undefined : `Last seen ${elapsedTime}`;
-    return <ListRow icon="tv" title={device.name} subtitle={subtitle} trailing={trailing} onPress={onPress} />;
+    return (
+        <ListRow
+            icon="tv"
+            title={device.name}
+            subtitle={subtitle}
+            value={isLargeText ? statusLabel : undefined}
+            trailing={trailing}
+            onPress={onPress}
+        />
+    );
 }
 
 const styles = StyleSheet.create({

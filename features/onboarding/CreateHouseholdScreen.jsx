@@ -19,6 +19,7 @@ import StackScreen from '../../components/phone/StackScreen';
 import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { nameSchema } from '../../utils/fieldSchemas';
 import { useSignOut } from '../account/useSignOut';
 import CitySheet from '../settings/CitySheet';
@@ -44,6 +45,7 @@ export default function CreateHouseholdScreen() {
     const [city, timezone] = useWatch({ control, name: ['city', 'timezone'] });
     const [openSheet, setOpenSheet] = useState(null);
     const { data: account } = useAccount();
+    const isLargeText = useIsLargeText();
     const signOut = useSignOut();
     const handleSubmit = useFormSubmit(form, useCreateHousehold().mutateAsync);
     const closeSheet = () => setOpenSheet(null);
@@ -91,14 +93,14 @@ export default function CreateHouseholdScreen() {
                     onPress={() => setOpenSheet('timeZone')}
                 />
             </Field>
-            <View style={styles.formats}>
+            <View style={[styles.formats, !isLargeText && styles.row]}>
                 <FormField
                     as={SegmentedControl}
                     control={control}
                     name="units"
                     label="Temperature"
                     options={UNIT_OPTIONS}
-                    style={styles.units}
+                    style={!isLargeText && styles.units}
                 />
                 <FormField
                     as={SegmentedControl}
@@ -106,7 +108,7 @@ export default function CreateHouseholdScreen() {
                     name="clock_format"
                     label="Clock"
                     options={CLOCK_FORMAT_OPTIONS}
-                    style={styles.clock}
+                    style={!isLargeText && styles.clock}
                 />
             </View>
             <Button label="Join with an invitation" variant="text" onPress={() => router.push('/join')} />
@@ -132,7 +134,8 @@ export default function CreateHouseholdScreen() {
 }
 
 const styles = StyleSheet.create({
-    formats: { flexDirection: 'row', gap: SPACING.md },
+    formats: { gap: SPACING.md },
+    row: { flexDirection: 'row' },
     units: { flex: 2 },
     clock: { flex: 3 },
 });

@@ -4,7 +4,7 @@ import { MAX_PHOTO_BYTES } from '../../constants/limits';
 import { ApiError } from '../../services/api/ApiError';
 import { generateId } from '../../utils/generateId';
 
-export const MAX_CONCURRENT_UPLOADS = 3;
+const MAX_CONCURRENT_UPLOADS = 3;
 
 const QUEUED_STATE = { status: 'queued', progress: 0, error: null };
 

@@ -7,8 +7,8 @@ import { useToast } from '../../hooks/useOverlay';
 import { ApiError } from '../../services/api/ApiError';
 import { countPendingUploads, useUploadQueue } from './useUploads';
 
-// Android's system picker rejects a higher limit.
-const MAX_SELECTION = Platform.OS === 'android' ? 100 : MAX_PHOTOS;
+// The most that Android's system picker offers at a time.
+const MAX_SELECTION_COUNT = Platform.OS === 'android' ? 100 : MAX_PHOTOS;
 
 async function requestLibraryAccess() {
     // Android's system picker needs no permission, and the app declares none, so a request would always be denied.
@@ -41,7 +41,7 @@ export function usePhotoPicker(photoCount) {
             const { canceled, assets } = await ImagePicker.launchImageLibraryAsync({
                 mediaTypes: ['images'],
                 allowsMultipleSelection: true,
-                selectionLimit: Math.min(freeCount, MAX_SELECTION),
+                selectionLimit: Math.min(freeCount, MAX_SELECTION_COUNT),
                 // The originals are resized here, so the picker need not transcode them first.
                 preferredAssetRepresentationMode: 'current',
             });

@@ -7,6 +7,7 @@ import ListGroup from '../../../components/phone/ListGroup';
 import TimeField from '../../../components/phone/TimeField';
 import ToggleRow from '../../../components/phone/ToggleRow';
 import { SPACING } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { moveStart } from './eventForm';
 
 /** All day, the start and the end. */
@@ -14,6 +15,7 @@ export default function SpanFields({ form }) {
     const { control } = form;
     const values = useWatch({ control });
     const { errors } = useFormState({ control });
+    const layout = useIsLargeText() ? stackedStyles : rowStyles;
 
     function setValues(changes) {
         Object.entries(changes).forEach(([name, value]) => form.setValue(name, value, { shouldDirty: true }));
@@ -31,38 +33,38 @@ export default function SpanFields({ form }) {
                 />
             </ListGroup>
             <Field label="Starts">
-                <View style={styles.row}>
+                <View style={layout.pair}>
                     <DateField
                         label="Start date"
                         value={values.start_date}
                         onChange={(start_date) => setValues(moveStart(values, { start_date }))}
-                        style={styles.date}
+                        style={layout.date}
                     />
                     {!values.all_day && (
                         <TimeField
                             label="Start time"
                             value={values.start_minute}
                             onChange={(start_minute) => setValues(moveStart(values, { start_minute }))}
-                            style={styles.time}
+                            style={layout.time}
                         />
                     )}
                 </View>
             </Field>
             <Field label="Ends" error={errors.end_date?.message}>
-                <View style={styles.row}>
+                <View style={layout.pair}>
                     <DateField
                         label="End date"
                         value={values.end_date}
                         minimumDate={values.start_date}
                         onChange={(end_date) => setValues({ end_date })}
-                        style={styles.date}
+                        style={layout.date}
                     />
                     {!values.all_day && (
                         <TimeField
                             label="End time"
                             value={values.end_minute}
                             onChange={(end_minute) => setValues({ end_minute })}
-                            style={styles.time}
+                            style={layout.time}
                         />
                     )}
                 </View>
@@ -71,8 +73,12 @@ export default function SpanFields({ form }) {
     );
 }
 
-const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: SPACING.sm },
+const rowStyles = StyleSheet.create({
+    pair: { flexDirection: 'row', gap: SPACING.sm },
     date: { flex: 3 },
     time: { flex: 2 },
+});
+
+const stackedStyles = StyleSheet.create({
+    pair: { gap: SPACING.sm },
 });
