@@ -25,3 +25,5 @@ application = ProtocolTypeRouter(
 # the number of tracked objects.
 import_module(settings.ROOT_URLCONF)
 gc.freeze()
+# Open sockets hold many more objects. The default of 700 would traverse them every few seconds.
+gc.set_threshold(10_000)

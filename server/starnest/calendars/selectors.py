@@ -20,11 +20,12 @@ from starnest.households.models import Household
 Row = dict[str, Any]
 
 SERIES_FIELDS = ("timezone", "repeat", "repeat_days", "repeat_until", "excluded_dates")
-LOCAL_FIELDS = ("id", "title", "member_id", *SPAN_FIELDS, *SERIES_FIELDS)
-
-
-def _read_rows(events: QuerySet[Any], fields: tuple[str, ...]) -> list[Row]:
-    return list(events.values(*fields))
+LOCAL_ROWS: QuerySet[Event, Any] = Event.objects.values(
+    "id", "title", "member_id", *SPAN_FIELDS, *SERIES_FIELDS
+)
+IMPORTED_ROWS: QuerySet[ImportedEvent, Any] = ImportedEvent.objects.order_by(
+    "calendar_link__created_at", "calendar_link_id", "title"
+).values("id", "title", "external_id", "calendar_link_id", "calendar_link__source", *SPAN_FIELDS)
 
 
 def _build_start_filter(window: DateWindow) -> Q:
@@ -58,12 +59,12 @@ def list_local_occurrences(*, household: Household, window: DateWindow) -> Itera
     # A series can outlast `repeat_until` by the length of one occurrence, which is at most a year.
     earliest_until = window.start_date - ZONE_MARGIN - LONGEST_YEAR
     is_running_series = ~Q(repeat=Repeat.NEVER) & ~Q(repeat_until__lt=earliest_until)
-    events = Event.objects.filter(
+    events = LOCAL_ROWS.filter(
         _build_start_filter(window),
         _build_end_filter(window) | is_running_series,
         household=household,
     )
-    for event in _read_rows(events, LOCAL_FIELDS):
+    for event in events:
         if event["repeat"] == Repeat.NEVER:
             yield _build_row(event, window.zone)
             continue
@@ -73,14 +74,13 @@ def list_local_occurrences(*, household: Household, window: DateWindow) -> Itera
 
 def list_imported_occurrences(*, household: Household, window: DateWindow) -> list[Row]:
     """Return one row for each invitation, with the id of every calendar that holds it."""
-    events = ImportedEvent.objects.filter(
+    events = IMPORTED_ROWS.filter(
         _build_start_filter(window), _build_end_filter(window), household=household
-    ).order_by("calendar_link__created_at", "calendar_link_id", "title")
-    fields = ("id", "title", "external_id", "calendar_link_id", "calendar_link__source")
+    )
 
     rows: list[Row] = []
     row_by_invitation: dict[tuple[Any, ...], Row] = {}
-    for event in _read_rows(events, (*fields, *SPAN_FIELDS)):
+    for event in events:
         invitation = (event["external_id"] or event["id"], *map(event.get, SPAN_FIELDS))
         row = row_by_invitation.get(invitation)
         if row is None or event["calendar_link_id"] in row["calendar_link_ids"]:
@@ -96,13 +96,13 @@ def list_imported_occurrences(*, household: Household, window: DateWindow) -> li
 def list_later_occurrences(*, household: Household, now: datetime) -> list[Row]:
     """Return, in order, the next occurrence of each local event that the agenda does not reach."""
     window = DateWindow.from_today(now=now, timezone=household.timezone)
-    events = Event.objects.filter(
+    events = LOCAL_ROWS.filter(
         ~Q(repeat=Repeat.NEVER) | Q(start__gte=window.end) | Q(start_date__gte=window.end_date),
         ~Q(repeat_until__lt=window.start_date),
         household=household,
     )
     rows = []
-    for event in _read_rows(events, LOCAL_FIELDS):
+    for event in events:
         if event["repeat"] == Repeat.NEVER:
             rows.append(_build_row(event, window.zone))
             continue

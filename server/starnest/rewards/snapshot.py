@@ -4,7 +4,11 @@ from typing import Any
 from rest_framework import serializers
 
 from starnest.households.models import Household
+from starnest.rewards.models import Reward
 from starnest.rewards.serializers import RewardSerializer
+
+# The join yields one row for each goal, and one with no member for a reward without goals.
+REWARD_ROWS = Reward.objects.values("id", "title", "icon", "cost", "goals__member_id")
 
 
 class SnapshotPartSerializer(serializers.Serializer[Any]):
@@ -15,8 +19,7 @@ class SnapshotPartSerializer(serializers.Serializer[Any]):
 
 def get_snapshot_part(*, household: Household, now: datetime) -> dict[str, Any]:
     rewards: dict[Any, dict[str, Any]] = {}
-    # The join yields one row for each goal, and one with no member for a reward without goals.
-    rows: Any = household.rewards.values("id", "title", "icon", "cost", "goals__member_id")
+    rows: Any = REWARD_ROWS.filter(household_id=household.id)
     for row in rows:
         member_id = row.pop("goals__member_id")
         reward = rewards.setdefault(row["id"], {**row, "goal_member_ids": []})

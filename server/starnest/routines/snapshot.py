@@ -7,13 +7,8 @@ from rest_framework import serializers
 
 from starnest.households.models import Household
 from starnest.routines.limits import HISTORY_LENGTH
-from starnest.routines.models import DayRecord, Task
-from starnest.routines.selectors import (
-    DAY_SUMMARY_FIELDS,
-    get_completions,
-    get_excused_periods_since,
-    get_routines,
-)
+from starnest.routines.models import Completion, DayRecord, Routine, Task
+from starnest.routines.selectors import DAY_SUMMARY_FIELDS, get_excused_periods_since
 from starnest.routines.serializers.completions import CompletionSerializer
 from starnest.routines.serializers.days import DaySummarySerializer, ExcusedPeriodSerializer
 from starnest.routines.serializers.routines import RoutineSerializer, TaskSerializer
@@ -21,10 +16,17 @@ from starnest.routines.serializers.routines import RoutineSerializer, TaskSerial
 Row = dict[str, Any]
 
 RECENT_DAYS_LENGTH = timedelta(days=7)
-COMPLETION_FIELDS = list(CompletionSerializer().fields)
-TASK_FIELDS = list(TaskSerializer().fields)
 ROUTINE_FIELDS = [name for name in RoutineSerializer().get_fields() if name != "tasks"]
 PERIOD_FIELDS = [name for name in ExcusedPeriodSerializer.Meta.fields if name != "member_ids"]
+
+COMPLETION_ROWS = Completion.objects.order_by("completed_at", "id").values(
+    *CompletionSerializer().fields
+)
+DAY_RECORD_ROWS = DayRecord.objects.values(
+    "member_id", "broken_streak", "is_broken_streak_dismissed", *DAY_SUMMARY_FIELDS
+)
+ROUTINE_ROWS = Routine.objects.values(*ROUTINE_FIELDS)
+TASK_ROWS = Task.objects.values("routine_id", *TaskSerializer().fields)
 
 
 class SnapshotPartSerializer(serializers.Serializer[Any]):
@@ -57,8 +59,9 @@ def get_snapshot_part(*, household: Household, now: datetime) -> Row:
 
 def get_partial_snapshot_part(*, household: Household, now: datetime) -> Row:
     yesterday = household.get_local_date(now) - timedelta(days=1)
-    completions = get_completions(household=household).filter(local_date__gte=yesterday)
-    rows: list[Row] = list(completions.order_by("completed_at", "id").values(*COMPLETION_FIELDS))
+    rows: list[Row] = list(
+        COMPLETION_ROWS.filter(member__household=household.id, local_date__gte=yesterday)
+    )
     _localize_times(rows, ["completed_at", "undone_at"], household)
     return {"completions": rows}
 
@@ -67,9 +70,9 @@ def get_member_counters(*, household: Household, member_ids: list[Any]) -> dict[
     counters: dict[Any, Row] = {
         member_id: {"recent_days": [], "broken_streak": None} for member_id in member_ids
     }
-    records = DayRecord.objects.filter(
+    records = DAY_RECORD_ROWS.filter(
         member_id__in=counters, local_date__gt=household.last_closed_date - RECENT_DAYS_LENGTH
-    ).values("member_id", "broken_streak", "is_broken_streak_dismissed", *DAY_SUMMARY_FIELDS)
+    )
     for record in records:
         member = counters[record["member_id"]]
         member["recent_days"].append({name: record[name] for name in DAY_SUMMARY_FIELDS})
@@ -85,9 +88,9 @@ def get_member_counters(*, household: Household, member_ids: list[Any]) -> dict[
 def get_routine_rows(household: Household) -> list[Row]:
     routines: dict[Any, Row] = {
         row["id"]: {**row, "tasks": []}
-        for row in get_routines(household=household).values(*ROUTINE_FIELDS)
+        for row in ROUTINE_ROWS.filter(member__household=household.id)
     }
-    for task in Task.objects.filter(routine_id__in=routines).values("routine_id", *TASK_FIELDS):
+    for task in TASK_ROWS.filter(routine_id__in=routines):
         routines[task.pop("routine_id")]["tasks"].append(task)
     rows = list(routines.values())
     _localize_times(rows, ["updated_at"], household)
@@ -96,14 +99,12 @@ def get_routine_rows(household: Household) -> list[Row]:
 
 def _get_period_rows(household: Household, now: datetime) -> list[Row]:
     first_date = household.get_local_date(now) - HISTORY_LENGTH
-    periods = get_excused_periods_since(first_date).filter(
-        household=household, members__isnull=False
-    )
+    periods = get_excused_periods_since(first_date).filter(household=household.id)
     rows: dict[Any, Row] = {}
-    # The join yields one row for each member of a period.
+    # The join yields one row for each member of a period, and one with none for an empty period.
     for row in periods.values("members", *PERIOD_FIELDS):
-        member_id = row.pop("members")
-        rows.setdefault(row["id"], {**row, "member_ids": []})["member_ids"].append(member_id)
+        if member_id := row.pop("members"):
+            rows.setdefault(row["id"], {**row, "member_ids": []})["member_ids"].append(member_id)
     return list(rows.values())
 
 

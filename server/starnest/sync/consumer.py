@@ -19,8 +19,8 @@ from starnest.accounts.authentication import AccountTokenAuthentication
 from starnest.core.errors import NotAuthenticated
 from starnest.devices.authentication import TvTokenAuthentication
 from starnest.households.errors import HouseholdRequired
-from starnest.households.models import Household
 from starnest.sync.push import REVOKED_MESSAGE, get_group_name
+from starnest.sync.selectors import read_version
 
 logger = logging.getLogger(__name__)
 
@@ -63,10 +63,6 @@ def authenticate_device(token: object) -> tuple[UUID, UUID]:
     if caller.household_id is None:
         raise HouseholdRequired
     return device.id, caller.household_id
-
-
-def read_version(household_id: UUID) -> int | None:
-    return Household.objects.filter(id=household_id).values_list("version", flat=True).first()
 
 
 class VersionConsumer(AsyncWebsocketConsumer):

@@ -10,14 +10,14 @@ from starnest.devices.models import DeviceStatus, TvDevice
 from starnest.households.signals import household_changed
 from starnest.sync.push import REVOKED_MESSAGE, push_messages
 
+TV_ROWS = TvDevice.objects.order_by().values_list("id", "household")
+PHONE_ROWS = AccountToken.objects.order_by().values_list("id", "account__household")
+
 
 @receiver(household_changed)
 def push_versions(versions: dict[UUID, int], **kwargs: Any) -> None:
-    tvs = TvDevice.objects.filter(household__in=versions).order_by()
-    phones = AccountToken.objects.filter(account__household__in=versions).order_by()
-    devices = tvs.values_list("id", "household").union(
-        phones.values_list("id", "account__household"), all=True
-    )
+    tvs = TV_ROWS.filter(household__in=versions)
+    devices = tvs.union(PHONE_ROWS.filter(account__household__in=versions), all=True)
     push_messages(
         {device_id: {"version": versions[household_id]} for device_id, household_id in devices}
     )

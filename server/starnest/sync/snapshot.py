@@ -1,22 +1,22 @@
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 
 from starnest.calendars import snapshot as calendars
 from starnest.core.database import read_consistently
-from starnest.households.models import Household
+from starnest.households.models import Household, Member
 from starnest.households.serializers import HouseholdSerializer, MemberSerializer
 from starnest.households.timezones import compute_utc_offsets
 from starnest.photos import snapshot as photos
 from starnest.rewards import snapshot as rewards
 from starnest.routines import snapshot as routines
 from starnest.subscriptions.selectors import get_subscription, has_access
+from starnest.sync.selectors import read_version
 from starnest.weather import snapshot as weather
 
 HOUSEHOLD_FIELDS = tuple(HouseholdSerializer().fields)
-MEMBER_FIELDS = tuple(MemberSerializer().fields)
+MEMBER_ROWS = Member.objects.values(*MemberSerializer().fields)
 
 PART_GETTERS = (
     routines.get_snapshot_part,
@@ -27,12 +27,17 @@ PART_GETTERS = (
 )
 
 
-def get_snapshot(*, household_id: UUID, since: int | None, now: datetime) -> dict[str, Any]:
-    """Return what a client at the version `since` needs, with a fixed number of queries."""
+def get_snapshot(*, household: Household, since: int | None, now: datetime) -> dict[str, Any]:
+    """Return what a client at the version `since` needs, with a fixed number of queries.
+
+    `household` is read again only if a write has moved its version since the caller read it.
+    Each part filters module-level querysets, because building a query costs more than running it.
+    """
     with read_consistently():
-        household = get_object_or_404(
-            Household.objects.select_related("subscription"), id=household_id
-        )
+        if read_version(household.id) != household.version:
+            household = get_object_or_404(
+                Household.objects.select_related("subscription"), id=household.id
+            )
         snapshot = {"version": household.version, "members": get_members(household)}
         if not has_access(household=household, now=now):
             return snapshot | get_settings_part(household, now)
@@ -46,7 +51,7 @@ def get_snapshot(*, household_id: UUID, since: int | None, now: datetime) -> dic
 
 
 def get_members(household: Household) -> list[dict[str, Any]]:
-    rows = list(household.members.values(*MEMBER_FIELDS))
+    rows = list(MEMBER_ROWS.filter(household_id=household.id))
     counters = routines.get_member_counters(
         household=household, member_ids=[row["id"] for row in rows]
     )

@@ -23,4 +23,4 @@ class SyncView(HouseholdView):
             raise SubscriptionInactive
         if since == household.version:
             return Response(status=204)
-        return Response(get_snapshot(household_id=household.id, since=since, now=now))
+        return Response(get_snapshot(household=household, since=since, now=now))

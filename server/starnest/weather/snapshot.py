@@ -11,6 +11,7 @@ from starnest.weather.services import REPORT_FIELDS
 from starnest.weather.source import WeatherIcon
 
 MAX_AGE = timedelta(hours=6)
+REPORT_ROWS = WeatherCache.objects.values(*REPORT_FIELDS)
 
 
 class ForecastDaySerializer(serializers.Serializer[Any]):
@@ -40,10 +41,10 @@ class SnapshotPartSerializer(serializers.Serializer[Any]):
 
 
 def get_snapshot_part(*, household: Household, now: datetime) -> dict[str, Any]:
-    caches = WeatherCache.objects.filter(
-        household=household, cell_key=get_grid_cell(household).key, fetched_at__gt=now - MAX_AGE
+    reports = REPORT_ROWS.filter(
+        pk=household.id, cell_key=get_grid_cell(household).key, fetched_at__gt=now - MAX_AGE
     )
-    report = caches.values(*REPORT_FIELDS).first()
+    report = next(iter(reports), None)
     if report is None:
         return {"weather": None}
     fetched_at = report["fetched_at"].astimezone(household.zone)

@@ -147,3 +147,13 @@ def test_a_write_during_the_read_is_left_out_entirely(populated, monkeypatch):
     monkeypatch.setattr(routines_snapshot, "get_member_counters", write_then_read)
 
     assert get_snapshot(populated.tv_client) == expected_snapshot
+
+
+def test_a_write_after_authentication_is_included(populated, monkeypatch):
+    def rename_after_authentication(*, household, now):
+        .patch("/household", {"name": "Renamed"})
+        return household
+
+    monkeypatch.setattr("starnest.sync.views.apply_elapsed_time", rename_after_authentication)
+
+    assert get_snapshot(populated.tv_client)["household"]["name"] == "Renamed"

@@ -21,6 +21,11 @@ from starnest.routines.selectors import get_completions
 from starnest.routines.services.day_close import recompute_records
 from starnest.routines.services.stars import append_ledger_entries
 
+TASKS_WITH_MEMBERS = Task.objects.select_related("member").order_by()
+STORED_COMPLETION_ROWS = Completion.objects.values(
+    "id", "task_id", "local_date", "undone", "member__household_id"
+)
+
 
 class CompletionResult(NamedTuple):
     completion: Completion
@@ -95,7 +100,7 @@ def _build_completions(
     household: Household, source: Source, rows: list[dict[str, Any]]
 ) -> list[Completion]:
     now = get_current_time()
-    own_tasks = Task.objects.filter(member__household=household).select_related("member")
+    own_tasks = TASKS_WITH_MEMBERS.filter(member__household=household.id)
     tasks = own_tasks.in_bulk([fields["task_id"] for fields in rows])
     completions = []
     for fields in rows:
@@ -117,13 +122,11 @@ def _drop_duplicates(household: Household, completions: list[Completion]) -> lis
         task_id__in={row.task_id for row in completions},
         local_date__in={row.local_date for row in completions},
     )
-    stored = Completion.objects.filter(has_same_id | has_same_task_and_date).select_related(
-        "member"
-    )
-    if any(row.member.household_id != household.id for row in stored):
+    stored = STORED_COMPLETION_ROWS.filter(has_same_id | has_same_task_and_date)
+    if any(row["member__household_id"] != household.id for row in stored):
         raise NotFound
-    used_ids = {row.id for row in stored}
-    active_keys = {(row.task_id, row.local_date) for row in stored if not row.undone}
+    used_ids = {row["id"] for row in stored}
+    active_keys = {(row["task_id"], row["local_date"]) for row in stored if not row["undone"]}
     new_completions = []
     for row in completions:
         if row.id not in used_ids and (row.task_id, row.local_date) not in active_keys:

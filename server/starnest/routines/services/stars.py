@@ -1,7 +1,5 @@
 from uuid import UUID, uuid4
 
-from django.db.models import Max
-
 from starnest.core.validation import find_created_row
 from starnest.households.locking import Change, lock_household, record_change
 from starnest.households.models import Household, Member
@@ -9,10 +7,12 @@ from starnest.routines.errors import InsufficientStars
 from starnest.routines.models import LedgerEntry, LedgerReason
 from starnest.routines.selectors import get_ledger_entries, get_member
 
+DESCENDING_SEQUENCES = LedgerEntry.objects.order_by("-sequence").values_list("sequence", flat=True)
+
 
 def append_ledger_entries(member: Member, entries: list[LedgerEntry]) -> None:
     """The only way that a balance changes. `member` must be read under the household lock."""
-    last_sequence = member.ledger_entries.aggregate(value=Max("sequence", default=0))["value"]
+    last_sequence = DESCENDING_SEQUENCES.filter(member_id=member.id).first() or 0
     for sequence, entry in enumerate(entries, start=last_sequence + 1):
         entry.member = member
         entry.sequence = sequence
