@@ -151,7 +151,7 @@ def test_a_write_during_the_read_is_left_out_entirely(populated, monkeypatch):
 
 def test_a_write_after_authentication_is_included(populated, monkeypatch):
     def rename_after_authentication(*, household, now):
-        .patch("/household", {"name": "Renamed"})
+        populated.owner_client.patch("/household", {"name": "Renamed"})
         return household
 
     monkeypatch.setattr("starnest.sync.views.apply_elapsed_time", rename_after_authentication)
