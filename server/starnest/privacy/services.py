@@ -15,6 +15,7 @@ from starnest.core.jobs import queue_task_on_commit
 from starnest.core.validation import check_row_limit
 from starnest.households.models import Household
 from starnest.privacy.errors import HouseholdDeletionUnconfirmed
+from starnest.privacy.models import PendingFileDeletion
 
 
 def delete_account(*, account: Account) -> None:
@@ -72,5 +73,6 @@ def _delete_household(household: Household) -> None:
         membership.set_household(account=parent, household=None)
         parent.tokens.all().delete()
     delete_google_grants(household=household)
+    PendingFileDeletion.objects.get_or_create(household_id=household.id)
     queue_task_on_commit("starnest.privacy.tasks.delete_household_files", str(household.id))
     household.delete()

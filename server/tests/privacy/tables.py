@@ -3,10 +3,12 @@ from django.apps import apps
 from starnest.accounts.models import Account
 from starnest.calendars.models import PendingRevocation
 from starnest.core.models import AttemptCounter, CiphertextField
+from starnest.privacy.models import PendingFileDeletion
 
 # Tables whose rows never belong to a household or one of its parents.
 UNOWNED_MODELS = {
     AttemptCounter,
+    PendingFileDeletion,
     PendingRevocation,
     Account.groups.through,
     Account.user_permissions.through,

@@ -127,3 +127,15 @@ def test_daily_purge_finishes_a_deletion_whose_tasks_were_lost(
 
     assert list_paths(disk_storage) == expected_paths
     assert revoked_grants == [f"refresh token of {owner.email}"]
+
+
+def test_daily_purge_keeps_the_files_of_a_household_that_the_database_lacks(
+    household, disk_storage
+):
+    create_photo(household)
+    expected_paths = list_paths(disk_storage)
+    Household.objects.all().delete()
+
+    purge_orphaned_data()
+
+    assert list_paths(disk_storage) == expected_paths
