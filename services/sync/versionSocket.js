@@ -11,13 +11,12 @@ function getReconnectDelayMs(failureCount) {
 
 /**
  * Keeps a socket to /ws open, and reconnects forever. Calls `onVersion` for each pushed version (the first arrives
- * right after a connect) and `onDisconnect` when an established connection ends. Returns a function that closes it.
+ * right after a connect) and `onDisconnect` at the start of each outage. Returns a function that closes it.
  */
 export function openVersionSocket({ apiUrl, token, onVersion, onDisconnect }) {
     let socket = null;
     let timer = null;
     let failureCount = 0;
-    let isEstablished = false;
 
     function setTimer(callback, delayMs) {
         clearTimeout(timer);
@@ -34,8 +33,7 @@ export function openVersionSocket({ apiUrl, token, onVersion, onDisconnect }) {
         closeSocket();
         setTimer(connectSocket, getReconnectDelayMs(failureCount));
         failureCount += 1;
-        if (isEstablished) onDisconnect();
-        isEstablished = false;
+        if (failureCount === 1) onDisconnect();
     }
 
     function sendHeartbeat() {
@@ -44,7 +42,6 @@ export function openVersionSocket({ apiUrl, token, onVersion, onDisconnect }) {
     }
 
     function handleMessage({ data }) {
-        isEstablished = true;
         failureCount = 0;
         setTimer(sendHeartbeat, HEARTBEAT_INTERVAL_MS);
         const { version } = JSON.parse(data);
