@@ -3295,6 +3295,7 @@ components:
           items:
             type: string
             format: uuid
+          maxItems: 20
         first_date:
           type: string
           format: date
