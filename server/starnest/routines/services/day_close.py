@@ -1,5 +1,6 @@
 """Closes ended dates, and recomputes closed ones."""
 
+from collections import defaultdict
 from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -86,11 +87,20 @@ def _close_locked_households(households: list[Household], now: datetime) -> None
             changed_members.append(member)
     DayRecord.objects.bulk_create(records, batch_size=INSERT_BATCH_SIZE)
     update_locked_rows(changed_members, STREAK_FIELDS)
+    _store_last_closed_dates(households, now)
 
+
+def _store_last_closed_dates(households: list[Household], now: datetime) -> None:
+    """Make one update for each midnight. The households of a sweep's batch mostly share one."""
+    ids_by_close = defaultdict(list)
     for household in households:
         household.set_last_closed_date(household.get_local_date(now) - ONE_DAY)
         record_change(household)
-    update_locked_rows(households, ["last_closed_date", "next_close_at"])
+        ids_by_close[household.last_closed_date, household.next_close_at].append(household.id)
+    for (last_closed_date, next_close_at), ids in ids_by_close.items():
+        Household.objects.filter(id__in=ids).update(
+            last_closed_date=last_closed_date, next_close_at=next_close_at
+        )
 
 
 def _get_ended_dates(
