@@ -1,15 +1,12 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from datetime import date
-from typing import Any
 from uuid import UUID
 
 from django.db.models import F, Q, QuerySet
-from django.forms import model_to_dict
 from django.shortcuts import get_object_or_404
 
 from starnest.households.models import Household, Member
-from starnest.routines.limits import HISTORY_LENGTH
 from starnest.routines.models import Block, Completion, ExcusedPeriod, LedgerEntry, Routine, Task
 from starnest.routines.schedule import TaskSchedule
 from starnest.routines.streaks import CompletionKey
@@ -91,28 +88,3 @@ def get_ledger_page(*, member: Member, before: UUID | None = None) -> QuerySet[L
         cursor = get_object_or_404(member.ledger_entries, id=before)
         entries = entries.filter(sequence__lt=cursor.sequence)
     return entries[:LEDGER_PAGE_SIZE]
-
-
-def get_history(*, member: Member, today: date) -> list[dict[str, Any]]:
-    """Return the closed dates of the last 30 days, each with its due tasks and completions."""
-    first_date = today - HISTORY_LENGTH
-    records = member.day_records.filter(local_date__gte=first_date)
-    task_ids = {task_id for record in records for task_id in record.scheduled_task_ids}
-    tasks = {
-        str(task["id"]): task
-        for task in member.tasks.filter(id__in=task_ids).values("id", "title", "icon", "stars")
-    }
-    completions = {
-        (str(completion.task_id), completion.local_date): completion
-        for completion in member.completions.filter(local_date__gte=first_date, undone=False)
-    }
-    return [
-        {
-            **model_to_dict(record, fields=DAY_SUMMARY_FIELDS),
-            "tasks": [
-                {**tasks[task_id], "completion": completions.get((task_id, record.local_date))}
-                for task_id in (record.scheduled_task_ids if record.tasks_due else [])
-            ],
-        }
-        for record in records
-    ]

@@ -1,6 +1,6 @@
 """The routines' share of the snapshot, as `.values()` rows: serializers cost twice as much."""
 
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from typing import Any
 
 from rest_framework import serializers
@@ -59,11 +59,17 @@ def get_snapshot_part(*, household: Household, now: datetime) -> Row:
 
 def get_partial_snapshot_part(*, household: Household, now: datetime) -> Row:
     yesterday = household.get_local_date(now) - timedelta(days=1)
+    return {"completions": get_completion_rows(household, yesterday)}
+
+
+def get_completion_rows(household: Household, first_date: date, **filters: Any) -> list[Row]:
     rows: list[Row] = list(
-        COMPLETION_ROWS.filter(member__household=household.id, local_date__gte=yesterday)
+        COMPLETION_ROWS.filter(
+            member__household=household.id, local_date__gte=first_date, **filters
+        )
     )
     _localize_times(rows, ["completed_at", "undone_at"], household)
-    return {"completions": rows}
+    return rows
 
 
 def get_member_counters(*, household: Household, member_ids: list[Any]) -> dict[Any, Row]:

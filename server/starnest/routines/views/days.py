@@ -6,7 +6,8 @@ from rest_framework.response import Response
 
 from starnest.core.clock import get_current_time
 from starnest.core.validation import find_created_row, get_client_id, validate_input
-from starnest.routines.selectors import get_history, get_member
+from starnest.routines.history import get_history
+from starnest.routines.selectors import get_member
 from starnest.routines.serializers.days import (
     ExcusedPeriodInputSerializer,
     ExcusedPeriodSerializer,
@@ -28,8 +29,8 @@ class HistoryView(SubscribedParentView):
         now = get_current_time()
         if self.household.next_close_at <= now:
             close_dates(household_ids=[self.household.id])
-        history = get_history(member=member, today=self.household.get_local_date(now))
-        return Response(HistoryDaySerializer(history, many=True).data)
+        today = self.household.get_local_date(now)
+        return Response(get_history(household=self.household, member=member, today=today))
 
 
 class BrokenStreakDismissalView(SubscribedParentView):
