@@ -2,6 +2,14 @@ import { useApi } from '../../hooks/useApi';
 import { useHouseholdMutation } from '../../hooks/useHouseholdMutation';
 import { useToast } from '../../hooks/useOverlay';
 
+const NEW_MEMBER_PROGRESS = {
+    star_balance: 0,
+    current_streak: 0,
+    best_streak: 0,
+    recent_days: [],
+    broken_streak: null,
+};
+
 export function useSaveMember() {
     const api = useApi();
     return useHouseholdMutation({
@@ -9,6 +17,11 @@ export function useSaveMember() {
             isNew
                 ? api.POST('/members', { body: { id, ...values } })
                 : api.PATCH('/members/{id}', { params: { path: { id } }, body: values }),
+        // The screen under the editor shows a new member before the editor closes.
+        updateSnapshot(snapshot, { id, isNew, values }) {
+            if (!isNew || snapshot.members.some((member) => member.id === id)) return snapshot;
+            return { ...snapshot, members: [...snapshot.members, { id, ...NEW_MEMBER_PROGRESS, ...values }] };
+        },
     });
 }
 

@@ -16,8 +16,9 @@ export default function AddMembersScreen() {
     const openNewMember = useOpenNewMember();
     const openPaywall = () => router.push('/paywall');
 
+    // Without its key, "Continue" would reuse the button of "Add a child" and take over a press in progress.
     const footer = hasMembers ? (
-        <Button label="Continue" onPress={openPaywall} />
+        <Button key="continue" label="Continue" onPress={openPaywall} />
     ) : (
         <>
             <Button label="Add a child" icon="plus" onPress={openNewMember} />
