@@ -16,6 +16,7 @@ export default function Stepper({ label, value, onChange, min = 0, max = Infinit
             <IconButton
                 icon="minus"
                 label={`Decrease ${label}`}
+                aria-valuetext={formatValue(value)}
                 isDisabled={value <= min}
                 onPress={() => changeBy(-step)}
             />
@@ -25,6 +26,7 @@ export default function Stepper({ label, value, onChange, min = 0, max = Infinit
             <IconButton
                 icon="plus"
                 label={`Increase ${label}`}
+                aria-valuetext={formatValue(value)}
                 isDisabled={value >= max}
                 onPress={() => changeBy(step)}
             />

@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import EmptyState from '../../components/phone/EmptyState';
+import DeletedItemState from '../../components/phone/DeletedItemState';
 import SnapshotBoundary from '../../components/phone/SnapshotBoundary';
 import StackScreen from '../../components/phone/StackScreen';
 import { useSnapshot } from '../../hooks/useSnapshot';
-import { navigateBack } from '../../services/navigation';
 import MemberEditor from './MemberEditor';
 import { getNewMemberValues } from './memberForm';
 
@@ -22,17 +21,7 @@ export default function MemberEditorScreen() {
     if (member) return <MemberEditor member={member} />;
     return (
         <StackScreen navigation="close">
-            <SnapshotBoundary>
-                {() => (
-                    <EmptyState
-                        emoji="🔍"
-                        title="That member is gone"
-                        message="Another parent may have deleted them."
-                        actionLabel="Go back"
-                        onAction={navigateBack}
-                    />
-                )}
-            </SnapshotBoundary>
+            <SnapshotBoundary>{() => <DeletedItemState noun="member" />}</SnapshotBoundary>
         </StackScreen>
     );
 }

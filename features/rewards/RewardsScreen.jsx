@@ -15,7 +15,7 @@ import { useSnapshot, useSnapshotStatus } from '../../hooks/useSnapshot';
 import { formatCount } from '../../utils/formatCount';
 import { generateId } from '../../utils/generateId';
 import { filterMembersById } from '../routines/memberSelection';
-import { formatMemberNames } from '../routines/routineLabels';
+import { formatNameList } from '../routines/routineLabels';
 import StarPill from '../stars/StarPill';
 import { sortRewardsByCost } from './rewardSelectors';
 import RewardSheet from './RewardSheet';
@@ -66,7 +66,7 @@ function RewardRow({ reward, members, onPress }) {
         <ListRow
             leading={<EmojiImage emoji={reward.icon} size={32} />}
             title={reward.title}
-            subtitle={goalMembers.length > 0 && `Goal for ${formatMemberNames(goalMembers)}`}
+            subtitle={goalMembers.length > 0 && `Goal for ${formatNameList(goalMembers)}`}
             trailing={<StarPill starCount={reward.cost} />}
             onPress={onPress}
         />
@@ -96,7 +96,7 @@ export default function RewardsScreen() {
             {canAddReward ? (
                 <Suggestions rewards={rewards} />
             ) : (
-                <Banner message={`You have ${MAX_REWARDS} rewards. Delete one to add another.`} />
+                <Banner message={`A household has room for ${MAX_REWARDS} rewards. Delete one first.`} />
             )}
         </>
     );

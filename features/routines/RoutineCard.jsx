@@ -10,8 +10,9 @@ import Touchable from '../../components/phone/Touchable';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { WEEKDAY_NAMES } from '../../constants/weekdays';
 import { getColorPalette } from '../../utils/color';
+import { hasWeekday } from '../../utils/weekdays';
 import { formatRecurrence, formatRoutineSummary } from './routineLabels';
-import { formatWeekdays, hasWeekday } from './weekdays';
+import { formatWeekdays } from './weekdays';
 
 const MAX_ICON_COUNT = 4;
 const TOGGLE_WIDTH = 60;
@@ -23,7 +24,7 @@ function WeekdayDots({ days, color }) {
             {WEEKDAY_NAMES.map((name, index) => {
                 const isDue = hasWeekday(days, index);
                 return (
-                    <View key={name} style={[styles.day, isDue && { backgroundColor: tint }]}>
+                    <View key={name} style={[styles.day, isDue && { borderColor: accent, backgroundColor: tint }]}>
                         <ThemedText
                             variant="section"
                             allowFontScaling={false}
@@ -109,6 +110,8 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         width: 22,
         height: 22,
+        borderWidth: 1,
+        borderColor: COLORS.transparent,
         borderRadius: RADII.capsule,
     },
     dayLetter: { fontSize: 11, letterSpacing: 0 },

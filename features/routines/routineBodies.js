@@ -1,13 +1,9 @@
 // Pure builders of the request bodies of POST and PUT /routines.
+import { DAYS_PER_WEEK } from '../../constants/time';
 import { generateId } from '../../utils/generateId';
-import { addDaysToDate, countDaysBetween, getWeekdayIndex } from '../../utils/localTime';
+import { addDaysToDate, countDaysBetween } from '../../utils/localTime';
 import { BLOCKS, getBlockAt, getDueTasks } from '../../utils/schedule';
-
-export const DAYS_PER_WEEK = 7;
-
-export function getWeekStart(date) {
-    return addDaysToDate(date, -getWeekdayIndex(date));
-}
+import { getWeekStart } from '../../utils/weekdays';
 
 /** Returns the Monday of the first week, from the week of `today` on, in which a biweekly routine is due. */
 export function getNextDueWeekStart(anchorDate, today) {

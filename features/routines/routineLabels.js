@@ -1,6 +1,7 @@
 import { formatCount } from '../../utils/formatCount';
 import { formatRelativeDate } from '../../utils/formatTime';
-import { getNextDueWeekStart, getWeekStart } from './routineBodies';
+import { getWeekStart } from '../../utils/weekdays';
+import { getNextDueWeekStart } from './routineBodies';
 
 export const LABEL_BY_BLOCK = { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' };
 
@@ -23,7 +24,7 @@ export function formatRecurrence({ recurrence, anchor_date }, today) {
 }
 
 /** Returns "Mira", "Mira and Theo" or "Mira, Theo and Juno". Hermes has no Intl.ListFormat. */
-export function formatMemberNames(members) {
+export function formatNameList(members) {
     const names = members.map((member) => member.name);
     return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
 }

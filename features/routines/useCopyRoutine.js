@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useToast } from '../../hooks/useOverlay';
 import { playSuccessHaptic } from '../../services/haptics';
 import { copyRoutine } from './routineBodies';
-import { formatMemberNames } from './routineLabels';
+import { formatNameList } from './routineLabels';
 import { useCreateRoutines } from './useRoutineMutations';
 import { useStartDatePrompt } from './useStartDatePrompt';
 
@@ -27,7 +27,7 @@ export function useCopyRoutine(source) {
         await createRoutines.mutateAsync(routines);
         copyByMemberIdRef.current = {};
         playSuccessHaptic();
-        showToast(`${source.title} added for ${formatMemberNames(members)}.`);
+        showToast(`“${source.title}” added for ${formatNameList(members)}`);
         return true;
     }
 

@@ -38,7 +38,7 @@ export default function AdjustStarsSheet({ member, onClose }) {
         const entry = await adjustStars.mutateAsync({ id: entryId, member_id: member.id, delta: sign * amount, note });
         const starsLabel = formatCount(Math.abs(entry.delta), 'star');
         playSuccessHaptic();
-        showToast(entry.delta > 0 ? `Gave ${member.name} ${starsLabel}.` : `Took ${starsLabel} from ${member.name}.`);
+        showToast(entry.delta > 0 ? `Gave ${member.name} ${starsLabel}` : `Took ${starsLabel} from ${member.name}`);
         onClose();
     });
 

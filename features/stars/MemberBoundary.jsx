@@ -1,6 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
-import EmptyState from '../../components/phone/EmptyState';
+import DeletedItemState from '../../components/phone/DeletedItemState';
 import SnapshotBoundary from '../../components/phone/SnapshotBoundary';
 import StackScreen from '../../components/phone/StackScreen';
 import { useSnapshot } from '../../hooks/useSnapshot';
@@ -14,17 +14,7 @@ export default function MemberBoundary({ as: Screen }) {
 
     return (
         <StackScreen>
-            <SnapshotBoundary>
-                {() => (
-                    <EmptyState
-                        emoji="🔍"
-                        title="That member is gone"
-                        message="They were removed, with their routines and stars."
-                        actionLabel="Back to Today"
-                        onAction={() => router.dismissTo('/')}
-                    />
-                )}
-            </SnapshotBoundary>
+            <SnapshotBoundary>{() => <DeletedItemState noun="member" />}</SnapshotBoundary>
         </StackScreen>
     );
 }

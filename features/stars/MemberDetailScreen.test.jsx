@@ -108,7 +108,7 @@ test('taking stars reports the amount that the server deducted', async () => {
     await pressControl('Take stars');
 
     expect(server.getRequests('POST /star-adjustments')[0].body).toMatchObject({ delta: -9 });
-    expect(screen.getByText('Took 5 stars from Mira.')).toBeOnTheScreen();
+    expect(screen.getByText('Took 5 stars from Mira')).toBeOnTheScreen();
 });
 
 describe('a missed day in the history', () => {
@@ -197,7 +197,7 @@ describe('rewards', () => {
 test('a removed member’s page leads back to Today', async () => {
     await renderMember({ path: '/member/removed' });
 
-    await pressControl('Back to Today');
+    await pressControl('Go back');
 
     expect(screen).toHavePathname('/');
 });

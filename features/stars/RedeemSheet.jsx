@@ -45,7 +45,7 @@ export default function RedeemSheet({ member, rewards, initialReward, onClose })
     const handleSubmit = useFormSubmit(form, async (values) => {
         const entry = await redeemStars.mutateAsync({ id: entryId, member_id: member.id, ...values });
         playSuccessHaptic();
-        showToast(`${member.name} redeemed ${formatCount(-entry.delta, 'star')}.`);
+        showToast(`${member.name} redeemed ${formatCount(-entry.delta, 'star')}`);
         onClose();
     });
 

@@ -23,7 +23,7 @@ function useDismissBrokenStreak(memberId) {
 export default function BrokenStreakCard({ member }) {
     const { local_date: date, streak } = member.broken_streak;
     const { showToast, showErrorToast } = useToast();
-    const showRestoredToast = () => showToast(`${member.name}’s streak is back.`);
+    const showRestoredToast = () => showToast(`${member.name}’s streak is back`);
     const completeTasks = useCompletePastTasks(member.id, showRestoredToast);
     const excuseDate = useCreateExcusedPeriod({ onSuccess: showRestoredToast, onError: showErrorToast });
     const dismiss = useDismissBrokenStreak(member.id);

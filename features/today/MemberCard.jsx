@@ -8,6 +8,7 @@ import StatPill from '../../components/phone/StatPill';
 import ThemedText from '../../components/phone/ThemedText';
 import Touchable from '../../components/phone/Touchable';
 import { COLORS, SIZES, SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useToast } from '../../hooks/useOverlay';
 import { playSelectionHaptic } from '../../services/haptics';
 import { getColorPalette } from '../../utils/color';
@@ -21,6 +22,7 @@ const MIN_INLINE_COUNTERS_WIDTH = 385;
 
 export default function MemberCard({ member, snapshot, today, block }) {
     const { width, fontScale } = useWindowDimensions();
+    const isLargeText = useIsLargeText();
     const { showToast } = useToast();
     const { completeTasks, undoCompletions } = useCompletionActions();
     const { accent } = getColorPalette(member.color);
@@ -36,7 +38,7 @@ export default function MemberCard({ member, snapshot, today, block }) {
             memberId: member.id,
             date: today,
             onSuccess: (completionIds) =>
-                showToast(`${member.name}’s ${block} is done.`, {
+                showToast(`${member.name}’s ${block} is done`, {
                     actionLabel: 'Undo',
                     onAction: () => undoCompletions(completionIds),
                 }),
@@ -50,7 +52,7 @@ export default function MemberCard({ member, snapshot, today, block }) {
                     ', ',
                 )}
                 onPress={() => router.push(`/member/${member.id}`)}
-                style={styles.summary}
+                style={[styles.summary, isLargeText && styles.wrapping]}
             >
                 <MemberAvatar member={member} size={58} progress={progress.fraction} />
                 <View style={styles.labels}>
@@ -59,7 +61,13 @@ export default function MemberCard({ member, snapshot, today, block }) {
                     </ThemedText>
                     <ThemedText variant="detail">{progressLabel}</ThemedText>
                 </View>
-                <View style={[styles.counters, width / fontScale >= MIN_INLINE_COUNTERS_WIDTH && styles.inline]}>
+                <View
+                    style={[
+                        styles.counters,
+                        width / fontScale >= MIN_INLINE_COUNTERS_WIDTH && styles.inline,
+                        isLargeText && styles.ownRow,
+                    ]}
+                >
                     <StarPill starCount={member.star_balance} />
                     <StatPill emoji="🔥" value={member.current_streak} label={streakLabel} />
                 </View>
@@ -86,6 +94,8 @@ const styles = StyleSheet.create({
     labels: { flex: 1 },
     counters: { alignItems: 'flex-end', gap: SPACING.xs },
     inline: { flexDirection: 'row' },
+    wrapping: { flexWrap: 'wrap' },
+    ownRow: { flexDirection: 'row', width: '100%' },
     action: {
         flexDirection: 'row',
         alignItems: 'center',

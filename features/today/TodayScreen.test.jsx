@@ -168,7 +168,7 @@ describe('days off', () => {
 
         await pressControl('Save');
 
-        expect(screen.getByText('You have 200 sets of days off. Remove one first.')).toBeOnTheScreen();
+        expect(screen.getByText('A household has room for 200 sets of days off. Remove one first.')).toBeOnTheScreen();
         expect(server.getRequests('POST /excused-periods')).toEqual([]);
     });
 

@@ -45,7 +45,7 @@ export default function ForecastSheet({ weather, onClose }) {
                             title={formatRelativeDate(date, today, 'EEEE')}
                             subtitle={description}
                             leading={<EmojiImage emoji={emoji} size={32} />}
-                            trailing={
+                            accessory={
                                 <ThemedText variant="bodyStrong" aria-label={`High ${high}, low ${low}`}>
                                     {high}
                                     <ThemedText color={COLORS.textSecondary}> / {low}</ThemedText>

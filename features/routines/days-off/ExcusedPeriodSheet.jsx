@@ -49,7 +49,7 @@ export default function ExcusedPeriodSheet({ onClose }) {
     const handleSubmit = useFormSubmit(form, async (values) => {
         if (excused_periods.length >= MAX_EXCUSED_PERIODS) {
             form.setError('root.server', {
-                message: `You have ${MAX_EXCUSED_PERIODS} sets of days off. Remove one first.`,
+                message: `A household has room for ${MAX_EXCUSED_PERIODS} sets of days off. Remove one first.`,
             });
             return;
         }

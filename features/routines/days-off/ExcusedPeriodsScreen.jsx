@@ -14,7 +14,7 @@ import { useSnapshot, useSnapshotStatus } from '../../../hooks/useSnapshot';
 import { formatDate } from '../../../utils/formatTime';
 import { filterMembersById } from '../memberSelection';
 import NoMembersState from '../NoMembersState';
-import { formatMemberNames } from '../routineLabels';
+import { formatNameList } from '../routineLabels';
 import { hasPeriodEnded } from './excusedPeriodForm';
 import ExcusedPeriodSheet from './ExcusedPeriodSheet';
 import { useDeleteExcusedPeriod } from './useExcusedPeriodMutations';
@@ -44,7 +44,7 @@ function PeriodGroup({ title, periods, members, today }) {
     }
 
     function renderPeriod(period) {
-        const memberNames = formatMemberNames(filterMembersById(members, period.member_ids));
+        const memberNames = formatNameList(filterMembersById(members, period.member_ids));
         const details = [memberNames, period.repeats_biweekly && 'Every other week', period.note];
         const rangeLabel = formatDateRange(period);
         return (

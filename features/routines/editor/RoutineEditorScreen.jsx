@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import EmptyState from '../../../components/phone/EmptyState';
+import DeletedItemState from '../../../components/phone/DeletedItemState';
 import SnapshotBoundary from '../../../components/phone/SnapshotBoundary';
 import StackScreen from '../../../components/phone/StackScreen';
 import { useSnapshot } from '../../../hooks/useSnapshot';
-import { navigateBack } from '../../../services/navigation';
 import { getDefaultMemberIds } from '../memberSelection';
 import NoMembersState from '../NoMembersState';
 import { copyRoutine } from '../routineBodies';
@@ -34,18 +33,11 @@ export default function RoutineEditorScreen() {
 
     if (initialRoutine && snapshot) return <RoutineEditor initialRoutine={initialRoutine} />;
 
-    const missingRoutineState = (
-        <EmptyState
-            emoji="🔍"
-            title="That routine is gone"
-            message="Another parent may have deleted it."
-            actionLabel="Go back"
-            onAction={navigateBack}
-        />
-    );
     return (
         <StackScreen navigation="close">
-            <SnapshotBoundary>{() => (params.id ? missingRoutineState : <NoMembersState />)}</SnapshotBoundary>
+            <SnapshotBoundary>
+                {() => (params.id ? <DeletedItemState noun="routine" /> : <NoMembersState />)}
+            </SnapshotBoundary>
         </StackScreen>
     );
 }

@@ -7,9 +7,10 @@ import MemberPicker from '../../../components/phone/MemberPicker';
 import OptionRow from '../../../components/phone/OptionRow';
 import SegmentedControl from '../../../components/phone/SegmentedControl';
 import WeekdayPicker from '../../../components/phone/WeekdayPicker';
+import { DAYS_PER_WEEK } from '../../../constants/time';
 import { addDaysToDate } from '../../../utils/localTime';
 import { BLOCKS } from '../../../utils/schedule';
-import { DAYS_PER_WEEK, getWeekStart } from '../routineBodies';
+import { getWeekStart } from '../../../utils/weekdays';
 import { LABEL_BY_BLOCK } from '../routineLabels';
 
 const ICON_BY_BLOCK = { morning: 'sunrise', afternoon: 'sun', evening: 'moon' };

@@ -34,7 +34,7 @@ export default function TaskSheet({ task, canAddAnother, onSave, onRemove, onClo
     const handleAddAnother = useFormSubmit(form, (values) => {
         onSave(values);
         form.reset(createBlankTask());
-        showToast(`“${values.title}” added.`);
+        showToast(`“${values.title}” added`);
     });
 
     function handleRemove() {

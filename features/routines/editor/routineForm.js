@@ -4,9 +4,9 @@ import { array, number, object, string } from 'yup';
 
 import { MAX_TASK_STARS, MAX_TASKS_PER_ROUTINE } from '../../../constants/limits';
 import { createTitleSchema } from '../../../utils/fieldSchemas';
-import { getWeekdayIndex } from '../../../utils/localTime';
+import { getWeekdayBit, getWeekStart } from '../../../utils/weekdays';
 import { getRoutineLimitMessage } from '../memberSelection';
-import { createAlternatingRoutine, getNextDueWeekStart, getWeekStart } from '../routineBodies';
+import { createAlternatingRoutine, getNextDueWeekStart } from '../routineBodies';
 
 export const taskSchema = object({
     title: createTitleSchema('Give the task a name.'),
@@ -59,7 +59,7 @@ export function toFormValues(routine, today) {
 
 function getScheduleFields({ recurrence, days, date, week_start }) {
     if (recurrence === 'weekly') return { recurrence, days, anchor_date: null };
-    if (recurrence === 'once') return { recurrence, days: 1 << getWeekdayIndex(date), anchor_date: date };
+    if (recurrence === 'once') return { recurrence, days: getWeekdayBit(date), anchor_date: date };
     return { recurrence: 'biweekly', days, anchor_date: week_start };
 }
 

@@ -61,7 +61,7 @@ export function useRoutineEditor(initialRoutine, today) {
             return;
         }
         playSuccessHaptic();
-        showToast(`${values.title} saved.`);
+        showToast(`“${values.title}” saved`);
         leaveScreen();
     });
 

@@ -6,11 +6,13 @@ import Card from '../../../components/phone/Card';
 import ThemedText from '../../../components/phone/ThemedText';
 import Touchable from '../../../components/phone/Touchable';
 import { COLORS, SPACING } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatTaskTotals, LABEL_BY_BLOCK } from '../routineLabels';
 import { formatWeekdays } from '../weekdays';
 
 export default function TemplateCard({ template, isAdded, isAdding, onAdd, onCustomize }) {
     const { title, ages, block, days, tasks } = template;
+    const isLargeText = useIsLargeText();
     return (
         <Card style={styles.card}>
             <View style={styles.row}>
@@ -35,7 +37,7 @@ export default function TemplateCard({ template, isAdded, isAdding, onAdd, onCus
             </View>
             <View style={styles.tasks}>
                 {tasks.map((task) => (
-                    <View key={task.title} style={styles.task}>
+                    <View key={task.title} style={[styles.task, isLargeText && styles.fullWidth]}>
                         <EmojiImage emoji={task.icon} size={24} />
                         <ThemedText variant="detail" color={COLORS.text}>
                             {task.title}
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
     labels: { flex: 1 },
     tasks: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
     task: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, width: '50%', paddingRight: SPACING.xs },
+    fullWidth: { width: '100%' },
     footer: { paddingVertical: 14, borderTopWidth: 1, borderTopColor: COLORS.border },
 });
