@@ -92,12 +92,18 @@ function buildPurchaseRequest(product, accountToken) {
     return { google: { skus: [product.id], obfuscatedAccountId: accountToken, subscriptionOffers } };
 }
 
-/** The store reports the outcome through its listeners, not through the result of requestPurchase(). */
+/**
+ * The store reports the outcome through its listeners. On iOS they skip a transaction that they have reported before,
+ * such as one whose verification failed, so the result of requestPurchase() counts too.
+ */
 function waitForPurchase(product, accountToken) {
     const subscriptions = [];
     return new Promise((resolve, reject) => {
         subscriptions.push(purchaseUpdatedListener(resolve), purchaseErrorListener(reject));
-        requestPurchase({ type: 'subs', request: buildPurchaseRequest(product, accountToken) }).catch(reject);
+        requestPurchase({ type: 'subs', request: buildPurchaseRequest(product, accountToken) }).then((result) => {
+            const [purchase] = [result].flat();
+            if (purchase?.store === 'apple') resolve(purchase);
+        }, reject);
     }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
 }
 

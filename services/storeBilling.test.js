@@ -96,6 +96,14 @@ test('an App Store purchase carries the account token', async () => {
     expect(store.requestPurchase.mock.lastCall[0].request.apple.appAccountToken).toBe(ACCOUNT_TOKEN);
 });
 
+test('an App Store transaction that no listener reports still completes the purchase', async () => {
+    store.requestPurchase.mockResolvedValue(PURCHASE);
+
+    const result = await billing.startTrial(PRODUCT_ID, ACCOUNT_TOKEN);
+
+    expect(result).toEqual({ status: 'purchased', purchase: PURCHASE });
+});
+
 test('a Google Play purchase selects the trial offer', async () => {
     mockGoogleProduct([GOOGLE_BASE_PLAN, GOOGLE_TRIAL]);
 
