@@ -27,4 +27,10 @@ function createProject(platform) {
     };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };
+module.exports = {
+    projects: [createProject('ios'), createProject('android')],
+    // Further workers would each compile the same packages on a cold cache.
+    maxWorkers: 2,
+    // On a cold cache, the first screen test of a worker compiles the whole app.
+    testTimeout: 240_000,
+};

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import EmojiImage from '../../components/EmojiImage';
 import { COLORS } from '../../constants/theme';
+import { DAYS_PER_WEEK } from '../../constants/time';
 import { formatRelativeDate } from '../../utils/formatTime';
 import { countDaysBetween } from '../../utils/localTime';
 import { BLOCKS } from '../../utils/schedule';
@@ -10,7 +11,6 @@ import TvText from '../components/TvText';
 import { scaleLength } from '../scale';
 
 const MAX_PICTURE_COUNT = 4;
-const DAYS_PER_WEEK = 7;
 
 function formatBlockTime({ date, block }, today) {
     if (date === today) return `This ${block}`;
