@@ -13,10 +13,11 @@ django_application = get_asgi_application()
 from starnest.core.body_limit import BodyLimitMiddleware  # noqa: E402
 from starnest.core.thread_reuse import ThreadReuseMiddleware  # noqa: E402
 from starnest.sync.consumer import VersionConsumer  # noqa: E402
+from starnest.sync.routing import SyncRouter  # noqa: E402
 
 application = ProtocolTypeRouter(
     {
-        "http": BodyLimitMiddleware(ThreadReuseMiddleware(django_application)),
+        "http": BodyLimitMiddleware(ThreadReuseMiddleware(SyncRouter(django_application))),
         "websocket": VersionConsumer.as_asgi(),
     }
 )
