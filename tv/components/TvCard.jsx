@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
@@ -7,16 +8,15 @@ import { scaleLength } from '../scale';
 
 const RADIUS = scaleLength(32);
 
+const Tint = memo(function Tint({ color }) {
+    return <LinearGradient colors={[applyOpacity(color, 0.13), applyOpacity(color, 0)]} style={styles.tint} />;
+});
+
 /** A glass card. `tintColor` adds a gradient from its top edge. */
 export default function TvCard({ tintColor, style, children, ...props }) {
     return (
         <View style={[styles.card, style]} {...props}>
-            {tintColor && (
-                <LinearGradient
-                    colors={[applyOpacity(tintColor, 0.13), applyOpacity(tintColor, 0)]}
-                    style={styles.tint}
-                />
-            )}
+            {tintColor && <Tint color={tintColor} />}
             {children}
         </View>
     );

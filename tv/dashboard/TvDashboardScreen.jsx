@@ -1,4 +1,4 @@
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AgendaPanel from '../agenda/AgendaPanel';
@@ -53,6 +53,8 @@ export default function TvDashboardScreen({ date, block, memberDays, isActive, o
         setFocus((previous) => previous && { columnId: previous.columnId, itemId: null });
     }
     const focusedItemId = isActive ? focus.itemId : null;
+    // At start-up the tasks paint first, and the agenda follows.
+    const isAgendaMounted = useDeferredValue(true, false);
 
     const handleOpenMember = useCallback(
         (memberId) => {
@@ -135,9 +137,7 @@ export default function TvDashboardScreen({ date, block, memberDays, isActive, o
                     </TvCard>
                 )}
             </View>
-            <View style={{ width: scaleLength(layout.agendaWidth) }}>
-                <MemoizedAgenda />
-            </View>
+            <View style={{ width: scaleLength(layout.agendaWidth) }}>{isAgendaMounted && <MemoizedAgenda />}</View>
         </TopBarLayout>
     );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import EmojiImage from '../../components/EmojiImage';
@@ -7,7 +8,7 @@ import { scaleLength } from '../scale';
 
 export const GOAL_HEIGHT = 60;
 
-export default function GoalProgress({ goal, starBalance }) {
+function GoalProgress({ goal, starBalance }) {
     const savedStars = Math.min(starBalance, goal.cost);
     const isReached = savedStars === goal.cost;
     const fillStyle = {
@@ -42,6 +43,8 @@ export default function GoalProgress({ goal, starBalance }) {
         </View>
     );
 }
+
+export default memo(GoalProgress);
 
 const styles = StyleSheet.create({
     goal: { flexDirection: 'row', alignItems: 'center', gap: scaleLength(12), height: scaleLength(GOAL_HEIGHT) },

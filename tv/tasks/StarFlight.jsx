@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState } from 'react';
+import { memo, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -40,7 +40,7 @@ function createAnimation({ rowOffset, starDelta }, index) {
  * Animates stars between a task's row and the center of its parent, the star counter. `ref` gets
  * `launchStars(rowView, starDelta)`; a negative `starDelta` flies them from the counter back to the row.
  */
-export default function StarFlight({ ref }) {
+function StarFlight({ ref }) {
     const anchorRef = useRef(null);
     const isMotionReduced = useReducedMotion();
     const [flight, setFlight] = useState(null);
@@ -72,6 +72,8 @@ export default function StarFlight({ ref }) {
         </View>
     );
 }
+
+export default memo(StarFlight);
 
 const styles = StyleSheet.create({
     anchor: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
