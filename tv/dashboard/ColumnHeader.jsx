@@ -15,7 +15,7 @@ export function getHeaderHeight(density) {
 }
 
 /** A member's avatar, progress and counters. */
-function ColumnHeader({ column, density, isFocused, starFlightRef, onOpenMember }) {
+function ColumnHeader({ column, density, columnWidth, isFocused, starFlightRef, onOpenMember }) {
     const { memberDay, visibleItems } = column;
     const { member, starsToday } = memberDay;
     const hasTasks = visibleItems.length > 0;
@@ -33,7 +33,13 @@ function ColumnHeader({ column, density, isFocused, starFlightRef, onOpenMember 
                     onPress={() => onOpenMember(member.id)}
                 />
             </View>
-            <MemberCounters member={member} starsToday={starsToday} density={density} starFlightRef={starFlightRef} />
+            <MemberCounters
+                member={member}
+                starsToday={starsToday}
+                density={density}
+                columnWidth={columnWidth}
+                starFlightRef={starFlightRef}
+            />
         </View>
     );
 }

@@ -20,7 +20,7 @@ const SIDE_PADDING_BY_DENSITY = { compact: 14, regular: 20, wide: 36 };
 function MemberColumn({ column, date, block, isShowingAll, layout, focusedItemId, onOpenMember, onToggleTask }) {
     const { memberDay, visibleItems } = column;
     const { member, goal } = memberDay;
-    const { density, columnHeight } = layout;
+    const { density, columnWidth, columnHeight } = layout;
     const palette = getColorPalette(member.color);
     const starFlightRef = useRef(null);
     // The pressed row paints first. The counters and the goal follow in the next frame.
@@ -46,6 +46,7 @@ function MemberColumn({ column, date, block, isShowingAll, layout, focusedItemId
             <ColumnHeader
                 column={deferredColumn}
                 density={density}
+                columnWidth={columnWidth}
                 isFocused={focusedItemId === AVATAR_ITEM_ID}
                 starFlightRef={starFlightRef}
                 onOpenMember={onOpenMember}

@@ -8,12 +8,14 @@ import TvText from '../components/TvText';
 import { scaleLength } from '../scale';
 import StarFlight from './StarFlight';
 
-// The digits of the three counters that fit beside the word "today".
-const MAX_DIGIT_COUNT_BY_DENSITY = { compact: 4, regular: 7, wide: Infinity };
+const DIGIT_WIDTH = 16;
+// The column's padding and the three counters with the word "today", before any digit.
+const FIXED_WIDTH_BY_DENSITY = { compact: 258, regular: 300 };
 
-export default function MemberCounters({ member, starsToday, density, starFlightRef }) {
+export default function MemberCounters({ member, starsToday, density, columnWidth, starFlightRef }) {
     const digitCount = [starsToday, member.star_balance, member.current_streak].join('').length;
-    const hasRoomForWord = digitCount <= MAX_DIGIT_COUNT_BY_DENSITY[density];
+    const hasRoomForWord =
+        density === 'wide' || FIXED_WIDTH_BY_DENSITY[density] + digitCount * DIGIT_WIDTH <= columnWidth;
     const chipStyle = density === 'compact' && styles.compactChip;
     const emojiSize = scaleLength(density === 'compact' ? 26 : 30);
 
