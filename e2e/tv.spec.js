@@ -133,7 +133,7 @@ test('Right moves the focus after every cold start', async ({ household, openTv 
     await household.addRoutine(await household.addMember({ name: 'Theo' }), { tasks: buildTasks('Feed the dog') });
     const tv = await openTv(household);
 
-    for (let startCount = 0; startCount < 5; startCount += 1) {
+    for (let startCount = 0; startCount < 20; startCount += 1) {
         await expect(getTvTask(tv, 'Brush teeth')).toBeFocused();
         await tv.keyboard.press('ArrowRight');
         await expect(getTvTask(tv, 'Feed the dog')).toBeFocused();
