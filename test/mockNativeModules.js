@@ -20,3 +20,6 @@ jest.mock('react-native-reanimated/mock', () => {
         useScrollViewOffset: useScrollOffset,
     };
 });
+
+// The preset's jest.fn() would record each of the scheduler's calls, which take a tenth of a screen test's time.
+performance.now = Date.now;
