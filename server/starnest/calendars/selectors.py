@@ -1,8 +1,10 @@
 """Reads occurrences as plain rows, in the shape of EventOccurrenceSerializer."""
 
+from collections import defaultdict
 from collections.abc import Iterator
 from datetime import date, datetime
 from typing import Any
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from django.db.models import Q, QuerySet
@@ -23,18 +25,13 @@ SERIES_FIELDS = ("timezone", "repeat", "repeat_days", "repeat_until", "excluded_
 LOCAL_ROWS: QuerySet[Event, Any] = Event.objects.values(
     "id", "title", "member_id", *SPAN_FIELDS, *SERIES_FIELDS
 )
-IMPORTED_ROWS: QuerySet[ImportedEvent, Any] = ImportedEvent.objects.order_by(
-    "calendar_link__created_at", "calendar_link_id", "title"
-).values("id", "title", "external_id", "calendar_link_id", "calendar_link__source", *SPAN_FIELDS)
+IMPORTED_ROWS: QuerySet[ImportedEvent, Any] = ImportedEvent.objects.order_by("title").values(
+    "id", "title", "external_id", "calendar_link_id", *SPAN_FIELDS
+)
 
 
-def _build_start_filter(window: DateWindow) -> Q:
-    return Q(start__lt=window.end) | Q(start_date__lt=window.end_date)
-
-
-def _build_end_filter(window: DateWindow) -> Q:
-    # The second condition keeps an event without duration at the window's first instant.
-    return Q(end__gt=window.start) | Q(start=window.start) | Q(end_date__gt=window.start_date)
+def _get_boundaries(event: Row) -> tuple[date, date]:
+    return event["start"] or event["start_date"], event["end"] or event["end_date"]
 
 
 def _localize_boundary(boundary: date, zone: ZoneInfo) -> date:
@@ -42,11 +39,10 @@ def _localize_boundary(boundary: date, zone: ZoneInfo) -> date:
 
 
 def _build_row(event: Row, zone: ZoneInfo, occurrence: LocalOccurrence | None = None) -> Row:
-    start = occurrence.start if occurrence else event["start"] or event["start_date"]
-    end = occurrence.end if occurrence else event["end"] or event["end_date"]
+    start, end = (occurrence.start, occurrence.end) if occurrence else _get_boundaries(event)
     return {
         "id": event["id"],
-        "source": event.get("calendar_link__source", Source.LOCAL.value),
+        "source": Source.LOCAL.value,
         "title": event["title"],
         "member_id": event.get("member_id"),
         "calendar_link_ids": [],
@@ -60,36 +56,45 @@ def list_local_occurrences(*, household: Household, window: DateWindow) -> Itera
     earliest_until = window.start_date - ZONE_MARGIN - LONGEST_YEAR
     is_running_series = ~Q(repeat=Repeat.NEVER) & ~Q(repeat_until__lt=earliest_until)
     events = LOCAL_ROWS.filter(
-        _build_start_filter(window),
-        _build_end_filter(window) | is_running_series,
-        household=household,
+        Q(start__lt=window.end) | Q(start_date__lt=window.end_date),
+        Q(end__gte=window.start) | Q(end_date__gt=window.start_date) | is_running_series,
+        household_id=household.id,
     )
     for event in events:
-        if event["repeat"] == Repeat.NEVER:
+        if event["repeat"] != Repeat.NEVER:
+            for occurrence in expand_series(event, window):
+                yield _build_row(event, window.zone, occurrence)
+        elif window.overlaps(*_get_boundaries(event)):
             yield _build_row(event, window.zone)
-            continue
-        for occurrence in expand_series(event, window):
-            yield _build_row(event, window.zone, occurrence)
 
 
-def list_imported_occurrences(*, household: Household, window: DateWindow) -> list[Row]:
-    """Return one row for each invitation, with the id of every calendar that holds it."""
-    events = IMPORTED_ROWS.filter(
-        _build_start_filter(window), _build_end_filter(window), household=household
-    )
+def list_imported_occurrences(
+    *, household: Household, sources: dict[UUID, str], window: DateWindow
+) -> list[Row]:
+    """Return one row for each invitation, with the id of every calendar that holds it.
+
+    `sources` maps the id of each enabled CalendarLink to its source, in the order of the links.
+    """
+    events_by_link = defaultdict[UUID, list[Row]](list)
+    # A sync stores little more than `window`, and a SQL filter costs more than the extra rows.
+    for event in IMPORTED_ROWS.filter(household_id=household.id):
+        if window.overlaps(*_get_boundaries(event)):
+            events_by_link[event["calendar_link_id"]].append(event)
 
     rows: list[Row] = []
     row_by_invitation: dict[tuple[Any, ...], Row] = {}
-    for event in events:
-        invitation = (event["external_id"] or event["id"], *map(event.get, SPAN_FIELDS))
-        row = row_by_invitation.get(invitation)
-        if row is None or event["calendar_link_id"] in row["calendar_link_ids"]:
-            row = row_by_invitation[invitation] = _build_row(event, window.zone)
-            rows.append(row)
-        row["calendar_link_ids"].append(event["calendar_link_id"])
-        # A title that one calendar hides stays hidden.
-        if event["title"] == PRIVATE_TITLE:
-            row["title"] = PRIVATE_TITLE
+    for link_id, source in sources.items():
+        for event in events_by_link[link_id]:
+            invitation = (event["external_id"] or event["id"], *map(event.get, SPAN_FIELDS))
+            row = row_by_invitation.get(invitation)
+            if row is None or link_id in row["calendar_link_ids"]:
+                row = _build_row(event, window.zone) | {"source": source}
+                row_by_invitation[invitation] = row
+                rows.append(row)
+            row["calendar_link_ids"].append(link_id)
+            # A title that one calendar hides stays hidden.
+            if event["title"] == PRIVATE_TITLE:
+                row["title"] = PRIVATE_TITLE
     return rows
 
 
