@@ -14,6 +14,7 @@ from starnest.core.clock import get_current_time
 from starnest.core.validation import validate_input
 from starnest.households.locking import Change, lock_households
 from starnest.households.models import Household
+from starnest.subscriptions.tasks import refresh_due_subscriptions
 
 
 class ClockSerializer(serializers.Serializer[Any]):
@@ -32,6 +33,8 @@ class AvailabilitySerializer(serializers.Serializer[Any]):
 class ClockView(PublicView):
     def post(self, request: Request) -> Response:
         set_dev_time(validate_input(ClockSerializer, request.data)["now"])
+        # To a subscription, a jump over its renewal check would be an outage, which extends access.
+        refresh_due_subscriptions()
         # A new version makes every client sync, and so read the new X-Server-Time.
         with lock_households(Household.objects.values_list("id", flat=True), change=Change.FULL):
             return Response({"now": get_current_time()})

@@ -25,7 +25,7 @@ def set_subscription_state(*, household: Household, state: str) -> Subscription:
         household.purchases.update(
             state=state,
             period_ends_at=period_ends_at,
-            expires_at=period_ends_at,
+            access_ends_at=period_ends_at,
             will_renew=state in ACCESS_STATES,
             next_check_at=None,
         )

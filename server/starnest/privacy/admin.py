@@ -54,7 +54,7 @@ class ParentInline(ReadOnlyInline):
 
 class SubscriptionInline(ReadOnlyInline):
     model = Subscription
-    fields = ["state", "expires_at"]
+    fields = ["state", "expires_at", "renewal_deadline"]
 
 
 class PurchaseInline(ReadOnlyInline):

@@ -27,13 +27,20 @@ class Subscription(models.Model):
     state = models.CharField(
         max_length=7, choices=SubscriptionState, default=SubscriptionState.NONE
     )
+    # The end of the paid or trial period, which clients show.
     expires_at = models.DateTimeField(null=True)
+    # While a renewal is expected, access outlasts expires_at until this instant.
+    renewal_deadline = models.DateTimeField(null=True)
     # When access last returned after it had ended.
     lapse_ended_at = models.DateTimeField(null=True)
 
+    @property
+    def access_ends_at(self) -> datetime | None:
+        return self.renewal_deadline or self.expires_at
+
     def has_lapsed_between(self, start: datetime, end: datetime) -> bool:
         """Whether access was missing in the interval. Holds only if no write followed `end`."""
-        has_expired = self.expires_at is not None and self.expires_at < end
+        has_expired = self.access_ends_at is not None and self.access_ends_at < end
         return has_expired or (self.lapse_ended_at is not None and self.lapse_ended_at > start)
 
 
@@ -55,8 +62,8 @@ class Purchase(BaseModel):
     reference_hash = models.CharField(max_length=64)
     state = models.CharField(max_length=7, choices=SubscriptionState)
     period_ends_at = models.DateTimeField()
-    # The end of access: period_ends_at, or later while a renewal is unconfirmed.
-    expires_at = models.DateTimeField()
+    # Later than period_ends_at while a renewal is expected, and earlier after a refund.
+    access_ends_at = models.DateTimeField()
     will_renew = models.BooleanField()
     # Null once the purchase can no longer become active.
     next_check_at = models.DateTimeField(null=True, db_index=True)

@@ -3,6 +3,7 @@ from typing import Any
 from urllib.parse import urlencode
 
 from django.conf import settings
+from django.db.models import Q, QuerySet
 
 from starnest.accounts.models import Account
 from starnest.core.crypto import hash_token
@@ -22,8 +23,8 @@ def get_subscription(household: Household) -> Subscription:
 
 
 def get_effective_state(holder: Subscription | Purchase, now: datetime) -> str:
-    """Return the stored state, or `expired` once `expires_at` has passed."""
-    has_ended = holder.expires_at is None or holder.expires_at <= now
+    """Return the stored state, or `expired` once `access_ends_at` has passed."""
+    has_ended = holder.access_ends_at is None or holder.access_ends_at <= now
     if holder.state in ACCESS_STATES and has_ended:
         return SubscriptionState.EXPIRED
     return holder.state
@@ -33,12 +34,18 @@ def has_access(*, household: Household, now: datetime) -> bool:
     return get_effective_state(get_subscription(household), now) in ACCESS_STATES
 
 
+def list_subscriptions_with_access(*, now: datetime) -> QuerySet[Subscription]:
+    has_not_ended = Q(expires_at__gt=now) | Q(renewal_deadline__gt=now)
+    return Subscription.objects.filter(has_not_ended, state__in=ACCESS_STATES)
+
+
 def find_purchase(*, store: str, reference: str) -> Purchase | None:
     return Purchase.objects.filter(store=store, reference_hash=hash_token(reference)).first()
 
 
 def find_current_purchase(household: Household) -> Purchase | None:
-    return household.purchases.select_related("payer").order_by("expires_at", "created_at").last()
+    purchases = household.purchases.select_related("payer")
+    return purchases.order_by("access_ends_at", "created_at").last()
 
 
 def get_subscription_details(

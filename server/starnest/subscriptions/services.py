@@ -30,22 +30,31 @@ logger = logging.getLogger(__name__)
 
 def store_due_expiry(*, household: Household, now: datetime) -> bool:
     """Store the state `expired` once access has ended. Return whether `household` is stale."""
-    is_stored_as_active = get_subscription(household).state in ACCESS_STATES
-    if not is_stored_as_active or has_access(household=household, now=now):
+    if not _is_expiry_due(household, now):
         return False
     with lock_household(household.id, change=Change.NONE) as locked_household:
-        due = Subscription.objects.filter(
-            household=household, state__in=ACCESS_STATES, expires_at__lte=now
-        )
-        if due.update(state=SubscriptionState.EXPIRED):
+        if _is_expiry_due(locked_household, now):
+            Subscription.objects.filter(household=household).update(state=SubscriptionState.EXPIRED)
             record_change(locked_household)
     return True
 
 
-def set_subscription(*, household: Household, state: str, expires_at: datetime | None) -> None:
+def _is_expiry_due(household: Household, now: datetime) -> bool:
+    is_stored_as_active = get_subscription(household).state in ACCESS_STATES
+    return is_stored_as_active and not has_access(household=household, now=now)
+
+
+def set_subscription(
+    *,
+    household: Household,
+    state: str,
+    expires_at: datetime | None,
+    renewal_deadline: datetime | None = None,
+) -> None:
     """Store the subscription of a locked `household`, and bump its version if that changes it."""
     subscription = get_subscription(household)
-    if (subscription.state, subscription.expires_at) == (state, expires_at):
+    stored_values = (subscription.state, subscription.expires_at, subscription.renewal_deadline)
+    if stored_values == (state, expires_at, renewal_deadline):
         return
     now = get_current_time()
     if (
@@ -55,6 +64,7 @@ def set_subscription(*, household: Household, state: str, expires_at: datetime |
         subscription.lapse_ended_at = now
     subscription.state = state
     subscription.expires_at = expires_at
+    subscription.renewal_deadline = renewal_deadline
     subscription.save()
     household.subscription = subscription
     record_change(household)
@@ -161,8 +171,13 @@ def _store_verification(
 
 def _follow_current_purchase(household: Household) -> None:
     if purchase := find_current_purchase(household):
-        state = get_effective_state(purchase, get_current_time())
-        set_subscription(household=household, state=state, expires_at=purchase.expires_at)
+        is_renewal_expected = purchase.access_ends_at > purchase.period_ends_at
+        set_subscription(
+            household=household,
+            state=get_effective_state(purchase, get_current_time()),
+            expires_at=min(purchase.period_ends_at, purchase.access_ends_at),
+            renewal_deadline=purchase.access_ends_at if is_renewal_expected else None,
+        )
 
 
 def _acknowledge_if_needed(store: str, verified: VerifiedPurchase) -> None:

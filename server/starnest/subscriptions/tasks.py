@@ -14,7 +14,7 @@ CLAIM_DURATION = timedelta(minutes=9)
 @shared_task
 def refresh_due_subscriptions() -> None:
     now = get_current_time()
-    due_purchases = Purchase.objects.filter(next_check_at__lte=now).order_by("expires_at")
+    due_purchases = Purchase.objects.filter(next_check_at__lte=now).order_by("access_ends_at")
     purchase_ids = list(due_purchases.values_list("id", flat=True))
     Purchase.objects.filter(id__in=purchase_ids).update(next_check_at=now + CLAIM_DURATION)
     for purchase_id in purchase_ids:

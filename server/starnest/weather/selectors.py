@@ -5,7 +5,7 @@ from uuid import UUID
 from django.db.models import QuerySet
 
 from starnest.households.models import Household
-from starnest.subscriptions.models import ACCESS_STATES
+from starnest.subscriptions.selectors import list_subscriptions_with_access
 from starnest.weather.grid import GridCell, get_grid_cell
 from starnest.weather.models import WeatherCache
 
@@ -20,7 +20,7 @@ def group_stale_households(*, now: datetime) -> list[list[UUID]]:
     """Return the ids of the subscribed households that need a report, grouped by grid cell."""
     fresh_keys = dict(get_fresh_caches(now=now).values_list("household_id", "cell_key"))
     households = Household.objects.filter(
-        subscription__state__in=ACCESS_STATES, subscription__expires_at__gt=now
+        subscription__in=list_subscriptions_with_access(now=now)
     ).only("lat", "lon", "timezone")
 
     ids_by_cell: dict[GridCell, list[UUID]] = defaultdict(list)

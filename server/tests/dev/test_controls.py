@@ -1,6 +1,7 @@
 import pytest
 
 from dev.clock import set_dev_time
+from tests.subscriptions.helpers import get_state, submit_purchase
 
 
 @pytest.fixture
@@ -15,6 +16,16 @@ def test_the_clock_route_moves_the_server_time(anonymous_client):
     anonymous_client.post("/dev/clock", {"now": "2030-06-01T12:00:00+02:00"})
 
     assert anonymous_client.get("/health")["X-Server-Time"].startswith("2030-06-01T10:0")
+
+
+@pytest.mark.usefixtures("dev_clock")
+def test_moving_the_clock_past_a_trial_ends_it(owner_client):
+    owner_client.post("/dev/clock", {"now": "2030-06-01T12:00Z"})
+    submit_purchase(owner_client, "fake.trial.first")
+
+    owner_client.post("/dev/clock", {"now": "2030-06-15T13:00Z"})
+
+    assert get_state(owner_client) == "expired"
 
 
 def test_moving_the_clock_makes_every_client_sync(tv_client, household, anonymous_client):

@@ -44,7 +44,7 @@ def fill_household(clock):
             reference_hash=uuid4().hex,
             state="active",
             period_ends_at=now,
-            expires_at=now,
+            access_ends_at=now,
             will_renew=True,
         )
         WeatherCache.objects.create(household=household, fetched_at=now, current_temp=18.5)

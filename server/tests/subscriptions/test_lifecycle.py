@@ -2,6 +2,7 @@ import pytest
 from appstoreserverlibrary.models.Status import Status
 
 from starnest.subscriptions.tasks import refresh_due_subscriptions
+from starnest.weather.tasks import refresh_stale_weather
 from tests.subscriptions.helpers import IGNORE_PYJWT_DEPRECATION, get_state, submit_purchase
 
 pytestmark = IGNORE_PYJWT_DEPRECATION
@@ -133,6 +134,63 @@ def test_store_outage_keeps_access_for_72_hours(
     assert get_state(owner_client) == "expired"
 
 
+def test_job_outage_keeps_access_for_72_hours(tv_client, purchase_token, clock):
+    clock.advance(days=33, minutes=-1)
+    assert tv_client.get("/sync").json()["subscription"]["state"] == "active"
+
+    clock.advance(minutes=1)
+
+    assert tv_client.get("/sync").json()["code"] == "subscription_inactive"
+
+
+def test_job_outage_does_not_extend_a_cancelled_subscription(
+    owner_client, app_store, purchase_token, run_task_after, clock
+):
+    app_store.renewal["autoRenewStatus"] = 0
+    run_task_after(days=1)
+
+    clock.advance(days=29)
+
+    assert get_state(owner_client) == "expired"
+
+
+def test_failed_renewal_ends_access_at_the_first_check_after_a_job_outage(
+    owner_client, app_store, purchase_token, run_task_after
+):
+    app_store.status = Status.BILLING_RETRY
+
+    run_task_after(days=31)
+
+    subscription = owner_client.get("/subscription").json()
+    assert (subscription["state"], subscription["expires_at"][:10]) == ("expired", "2027-02-10")
+
+
+def test_unpaid_grace_period_ends_on_time(owner_client, run_task_after, clock):
+    submit_purchase(owner_client, "fake.grace.first")
+    run_task_after(days=16, minutes=-5)
+    assert get_state(owner_client) == "grace"
+
+    clock.advance(minutes=5)
+
+    assert get_state(owner_client) == "expired"
+
+
+def test_job_outage_does_not_excuse_dates(owner_client, member, purchase_token, clock):
+    clock.advance(days=32)
+    owner_client.get("/sync")
+
+    history = owner_client.get(f"/members/{member.id}/history").json()
+    assert {day["excused"] for day in history} == {False}
+
+
+def test_weather_is_refreshed_while_a_renewal_is_unconfirmed(tv_client, purchase_token, clock):
+    clock.advance(days=31)
+
+    refresh_stale_weather()
+
+    assert tv_client.get("/sync").json()["weather"] is not None
+
+
 def test_recovered_payment_restores_access(owner_client, app_store, purchase_token, run_task_after):
     app_store.status = Status.BILLING_RETRY
     run_task_after(days=31)
@@ -156,6 +214,15 @@ def test_dev_store_remembers_a_state_set_through_the_dev_route(owner_client):
     owner_client.post("/dev/subscription", {"state": "grace"})
 
     assert submit_purchase(owner_client, "fake.trial.first").json()["state"] == "grace"
+
+
+def test_state_set_through_the_dev_route_ends_with_its_period(owner_client, clock):
+    submit_purchase(owner_client, "fake.active.first")
+    owner_client.post("/dev/subscription", {"state": "trial"})
+
+    clock.advance(days=14)
+
+    assert get_state(owner_client) == "expired"
 
 
 def test_purchase_attempts_are_rate_limited(owner_client):
