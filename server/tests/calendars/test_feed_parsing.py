@@ -167,15 +167,27 @@ def test_event_without_its_end_line_does_not_take_the_next_one():
     [
         b"\xef\xbb\xbf" + build_feed(SWIM),
         build_feed(SWIM).replace(b"\r\n", b"\n"),
+        build_feed(SWIM).replace(b"\r\n", b"\r"),
+        build_feed(SWIM).replace(b"\r\n", b" \t\r\n"),
         build_feed() + build_feed(SWIM),
         build_feed(SWIM, header="CALSCALE:gregorian\n"),
         build_feed(SWIM.replace("Swim", "Sw\n im")),
         f"BEGIN:VEVENT\n{SWIM}\nEND:VEVENT\n".encode(),
     ],
-    ids=["bom", "lf", "two-calendars", "calscale", "folded", "bare-event"],
+    ids=["bom", "lf", "cr", "trailing-spaces", "two-calendars", "calscale", "folded", "bare-event"],
 )
 def test_common_file_forms_are_read(body):
     assert parse_titles(body) == ["Swim"]
+
+
+def test_space_before_a_fold_is_kept():
+    assert parse_titles(build_feed(SWIM.replace("Swim", "Swim \n club"))) == ["Swim club"]
+
+
+def test_character_that_a_fold_splits_is_read():
+    body = build_feed(SWIM.replace("Swim", "Café")).replace(b"\xc3", b"\xc3\r\n ")
+
+    assert parse_titles(body) == ["Café"]
 
 
 def test_calendar_without_events_is_valid():

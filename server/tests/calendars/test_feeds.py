@@ -57,6 +57,14 @@ def test_added_feed_has_its_events_at_once(owner_client, tv_client, feed_host):
     assert (trip["start_date"], trip["end_date"]) == ("2027-01-13", "2027-01-14")
 
 
+def test_feed_with_cr_line_ends_and_trailing_spaces_is_read(owner_client, feed_host):
+    feed_host.chunks = [build_feed(SWIM).replace(b"\r\n", b"  \r")]
+
+    add_feed(owner_client, feed_host.url)
+
+    assert get_event_values(owner_client, "title") == ["Swim"]
+
+
 def test_wait_for_a_child_process_times_out(owner_client, feed_host, settings, monkeypatch):
     monkeypatch.setattr(feed_client, "_child_process_semaphore", threading.Semaphore(0))
     settings.CALENDAR_FEED_DOWNLOAD_TIMEOUT_SECONDS = 0.01

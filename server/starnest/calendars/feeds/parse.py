@@ -27,6 +27,8 @@ from starnest.calendars.occurrences import (
 
 logger = logging.getLogger(__name__)
 
+LINE_FOLD = re.compile(rb"(?<!\n)\n++[ \t]")
+TRAILING_WHITESPACE = re.compile(rb"(?<![ \t])[ \t]++$", re.MULTILINE)
 LINE_FLAGS = re.IGNORECASE | re.MULTILINE
 # An event that lacks its END line stops at the next event, which stays readable.
 EVENT_BLOCK = re.compile(
@@ -34,9 +36,15 @@ EVENT_BLOCK = re.compile(
     LINE_FLAGS | re.DOTALL,
 )
 RECURRENCE_LINE = re.compile(rb"^(?:RRULE|RDATE|RECURRENCE-ID)[;:]", LINE_FLAGS)
-BOUNDARY_DATE = re.compile(rb"^DT(?:START|END)[^\r\n]*:(\d{8})(?:T\d{6}Z?)?\r?$", LINE_FLAGS)
+BOUNDARY_DATE = re.compile(rb"^DT(?:START|END).*:(\d{8})(?:T\d{6}Z?)?$", LINE_FLAGS)
 SUB_HOURLY_FREQUENCIES = {"SECONDLY", "MINUTELY"}
 PRIVATE_CLASSES = {"PRIVATE", "CONFIDENTIAL"}
+
+
+def _normalize_lines(body: bytes) -> bytes:
+    """Return unfolded, trimmed lines that end in LF. A fold can split a UTF-8 character."""
+    body = body.replace(b"\r\n", b"\n").replace(b"\r", b"\n")
+    return TRAILING_WHITESPACE.sub(b"", LINE_FOLD.sub(b"", body))
 
 
 def _is_outside_window(block: bytes, window: DateWindow) -> bool:
@@ -151,6 +159,7 @@ def _group_series(blocks: list[bytes]) -> list[list[icalendar.Component]]:
 def parse_feed(body: bytes, window: DateWindow) -> list[Occurrence]:
     """Return the occurrences in `body` that overlap `window`, skipping unreadable events."""
     icalendar.use_zoneinfo()  # type: ignore[no-untyped-call]
+    body = _normalize_lines(body)
     blocks = EVENT_BLOCK.findall(body)
     header = _parse_header(EVENT_BLOCK.sub(b"", body), has_events=bool(blocks))
     relevant_blocks = [block for block in blocks if not _is_outside_window(block, window)]
