@@ -10,6 +10,8 @@ from zoneinfo import ZoneInfo
 AGENDA_DAY_COUNT = 15
 MAX_IMPORTED_TITLE_LENGTH = 200
 MAX_IMPORTED_OCCURRENCES = 2000
+# Every occurrence of a series repeats its UID, so an unbounded one would multiply a feed's size.
+MAX_UID_LENGTH = 1000
 MIN_YEAR = 1900
 MAX_YEAR = 2200
 PRIVATE_TITLE = "Busy"
@@ -87,7 +89,7 @@ def build_occurrence(
     else:
         end = max(end, start + ONE_DAY)
     title = clean_text(title) or (PRIVATE_TITLE if is_private else FALLBACK_TITLE)
-    uid = UNSTORABLE_CHARACTER.sub("", uid)
+    uid = UNSTORABLE_CHARACTER.sub("", uid[:MAX_UID_LENGTH])
     return Occurrence(uid=uid, title=title, start=start, end=end, is_private=is_private)
 
 

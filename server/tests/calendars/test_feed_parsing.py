@@ -203,6 +203,9 @@ def test_body_that_is_no_calendar_is_refused(body):
     assert get_failure(body) == FeedFailure.NOT_CALENDAR
 
 
-@pytest.mark.parametrize("rule", ["FREQ=MINUTELY", "FREQ=HOURLY;BYMINUTE=0,10,20,30,40,50"])
+@pytest.mark.parametrize(
+    "rule",
+    ["FREQ=MINUTELY", "FREQ=SECONDLY;COUNT=1000000", "FREQ=HOURLY;BYMINUTE=0,10,20,30,40,50"],
+)
 def test_feed_with_too_many_occurrences_is_refused(rule):
     assert get_failure(build_feed(f"{DAILY}RRULE:{rule}")) == FeedFailure.TOO_COMPLEX

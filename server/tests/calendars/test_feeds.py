@@ -8,7 +8,8 @@ import pytest
 from starnest.calendars.feeds import client as feed_client
 from starnest.calendars.feeds.child_process import FeedFailure, FeedRefusedError
 from starnest.calendars.feeds.download import MAX_FEED_BYTES, download_feed
-from starnest.calendars.models import CalendarLink
+from starnest.calendars.models import CalendarLink, ImportedEvent
+from starnest.calendars.occurrences import MAX_IMPORTED_OCCURRENCES, MAX_UID_LENGTH
 from starnest.calendars.serializers.links import FeedUrlField
 from tests.calendars.builders import build_feed, get_event_values, get_events
 
@@ -138,10 +139,31 @@ def test_body_that_never_ends_times_out(owner_client, feed_host, settings):
 
 def test_rule_that_takes_too_long_times_out(owner_client, feed_host, settings):
     settings.CALENDAR_FEED_PARSE_TIMEOUT_SECONDS = 0.5
-    rule = "DTSTART:19700101T000000Z\nRRULE:FREQ=SECONDLY;UNTIL=20300101T000000Z"
+    rule = "DTSTART:19700101T000000Z\nRRULE:FREQ=MINUTELY;UNTIL=20300101T000000Z"
     feed_host.chunks = [build_feed(rule)]
 
     assert add_feed(owner_client, feed_host.url).json()["code"] == "feed_too_complex"
+
+
+def test_declared_size_past_the_limit_is_refused_before_the_body(owner_client, feed_host):
+    feed_host.headers = [("Content-Length", str(MAX_FEED_BYTES + 1))]
+
+    assert add_feed(owner_client, feed_host.url).json()["code"] == "feed_too_large"
+
+
+def test_too_many_events_are_refused_before_they_are_parsed(owner_client, feed_host):
+    unreadable_event = f"{SWIM}\nRRULE:COUNT=3"
+    feed_host.chunks = [build_feed(*[unreadable_event] * (MAX_IMPORTED_OCCURRENCES + 1))]
+
+    assert add_feed(owner_client, feed_host.url).json()["code"] == "feed_too_complex"
+
+
+def test_long_uid_is_stored_truncated(owner_client, feed_host):
+    feed_host.chunks = [build_feed(f"UID:{'x' * 100_000}\n{SWIM}")]
+
+    add_feed(owner_client, feed_host.url)
+
+    assert ImportedEvent.objects.get().external_id == "x" * MAX_UID_LENGTH
 
 
 @pytest.mark.parametrize("url", ["file:///calendar.ics", "ftp://example.com/a.ics", "term dates"])

@@ -5,7 +5,7 @@ import sys
 from collections.abc import Callable
 from enum import IntEnum
 
-MAX_MEMORY_BYTES = 1024**3
+MAX_MEMORY_BYTES = 512 * 1024 * 1024
 
 
 class FeedFailure(IntEnum):

@@ -25,14 +25,17 @@ def _close_redirect(response: requests.Response, **_: Any) -> None:
         response.close()
 
 
+def _check_size(byte_count: int) -> None:
+    if byte_count > MAX_FEED_BYTES:
+        raise FeedRefusedError(FeedFailure.TOO_LARGE, f"The body exceeds {MAX_FEED_BYTES} bytes.")
+
+
 def _read_body(response: requests.Response) -> bytes:
+    _check_size(response.raw.length_remaining or 0)
     body = bytearray()
     for chunk in response.iter_content(CHUNK_BYTES):
         body += chunk
-        if len(body) > MAX_FEED_BYTES:
-            raise FeedRefusedError(
-                FeedFailure.TOO_LARGE, f"The decoded body exceeds {MAX_FEED_BYTES} bytes."
-            )
+        _check_size(len(body))
     return bytes(body)
 
 

@@ -4,10 +4,10 @@ Runs as a child process: a rule may never end, and icalendar caches time zones g
 """
 
 import logging
-import re
 import sys
 from collections import defaultdict
 from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import date
 from zoneinfo import ZoneInfo
 
@@ -15,11 +15,11 @@ import icalendar
 import orjson
 import recurring_ical_events
 
+from starnest.calendars.feeds.blocks import count_starts, select_relevant_blocks, split_feed
 from starnest.calendars.feeds.child_process import FeedFailure, FeedRefusedError, run_child_process
 from starnest.calendars.occurrences import (
     MAX_IMPORTED_OCCURRENCES,
     ONE_DAY,
-    ZONE_MARGIN,
     DateWindow,
     Occurrence,
     build_occurrence,
@@ -27,34 +27,26 @@ from starnest.calendars.occurrences import (
 
 logger = logging.getLogger(__name__)
 
-LINE_FOLD = re.compile(rb"(?<!\n)\n++[ \t]")
-TRAILING_WHITESPACE = re.compile(rb"(?<![ \t])[ \t]++$", re.MULTILINE)
-LINE_FLAGS = re.IGNORECASE | re.MULTILINE
-# An event that lacks its END line stops at the next event, which stays readable.
-EVENT_BLOCK = re.compile(
-    rb"^BEGIN:VEVENT\b.*?(?:^END:VEVENT\b|(?=^BEGIN:VEVENT\b|^END:VCALENDAR\b))",
-    LINE_FLAGS | re.DOTALL,
-)
-RECURRENCE_LINE = re.compile(rb"^(?:RRULE|RDATE|RECURRENCE-ID)[;:]", LINE_FLAGS)
-BOUNDARY_DATE = re.compile(rb"^DT(?:START|END).*:(\d{8})(?:T\d{6}Z?)?$", LINE_FLAGS)
-SUB_HOURLY_FREQUENCIES = {"SECONDLY", "MINUTELY"}
 PRIVATE_CLASSES = {"PRIVATE", "CONFIDENTIAL"}
 
 
-def _normalize_lines(body: bytes) -> bytes:
-    """Return unfolded, trimmed lines that end in LF. A fold can split a UTF-8 character."""
-    body = body.replace(b"\r\n", b"\n").replace(b"\r", b"\n")
-    return TRAILING_WHITESPACE.sub(b"", LINE_FOLD.sub(b"", body))
+def _check_occurrence_count(occurrence_count: int) -> None:
+    if occurrence_count > MAX_IMPORTED_OCCURRENCES:
+        raise FeedRefusedError(
+            FeedFailure.TOO_COMPLEX,
+            f"The feed has more than {MAX_IMPORTED_OCCURRENCES} occurrences in the sync window.",
+        )
 
 
-def _is_outside_window(block: bytes, window: DateWindow) -> bool:
-    """Recognize a single event far from `window` unparsed: parsing is most of a feed's cost."""
-    dates = BOUNDARY_DATE.findall(block)
-    if len(dates) < 2 or RECURRENCE_LINE.search(block):
-        return False
-    earliest = f"{window.start_date - ZONE_MARGIN:%Y%m%d}".encode()
-    latest = f"{window.end_date + ZONE_MARGIN:%Y%m%d}".encode()
-    return bool(max(dates) < earliest or min(dates) > latest)
+@contextmanager
+def _skip_unreadable(description: str) -> Iterator[None]:
+    """icalendar and recurring_ical_events raise many unrelated types on bad input."""
+    try:
+        yield
+    except (FeedRefusedError, MemoryError):
+        raise
+    except Exception as error:
+        logger.warning("Skipped an unreadable %s: %s.", description, type(error).__name__)
 
 
 def _get_values(component: icalendar.Component, name: str) -> list[object]:
@@ -89,14 +81,10 @@ def _parse_event(block: bytes) -> icalendar.Component:
     for rule in _get_values(event, "RRULE"):
         if not isinstance(rule, icalendar.vRecur) or rule.get("INTERVAL", [1])[0] < 1:
             raise ValueError("RRULE is unreadable or has an INTERVAL below 1.")
-        if (
-            rule["FREQ"][0] in SUB_HOURLY_FREQUENCIES
-            and "COUNT" not in rule
-            and "UNTIL" not in rule
-        ):
-            raise FeedRefusedError(
-                FeedFailure.TOO_COMPLEX, "An endless RRULE repeats more often than hourly."
-            )
+        frequency = rule["FREQ"][0]
+        is_endless = "COUNT" not in rule and "UNTIL" not in rule
+        if frequency == "SECONDLY" or (frequency == "MINUTELY" and is_endless):
+            raise FeedRefusedError(FeedFailure.TOO_COMPLEX, f"An RRULE has FREQ={frequency}.")
     return event
 
 
@@ -113,9 +101,10 @@ def _expand_series(
     calendar.subcomponents = list(events)
     is_series_private = any(_is_private(event) for event in events if "RRULE" in event)
 
-    for instance in recurring_ical_events.of(calendar).between(
-        window.start - ONE_DAY, window.end + ONE_DAY
-    ):
+    # Unlike `between`, this copies the event only for the instances that the caller consumes.
+    query = recurring_ical_events.of(calendar)
+    for match in query.occurrences_between(window.start - ONE_DAY, window.end + ONE_DAY):
+        instance = match.as_component(keep_recurrence_attributes=False)
         occurrence = build_occurrence(
             uid=_get_text(instance, "UID"),
             title=_get_text(instance, "SUMMARY"),
@@ -133,15 +122,9 @@ def _group_series(blocks: list[bytes]) -> list[list[icalendar.Component]]:
     """Group each series with its modified instances. An unreadable event is skipped."""
     events_by_uid = defaultdict(list)
     for block_index, block in enumerate(blocks):
-        try:
+        with _skip_unreadable("VEVENT"):
             event = _parse_event(block)
-        except FeedRefusedError:
-            raise
-        except Exception as error:
-            # icalendar raises many unrelated types on bad input.
-            logger.warning("Skipped an unreadable VEVENT: %s.", type(error).__name__)
-            continue
-        events_by_uid[_get_text(event, "UID") or block_index].append(event)
+            events_by_uid[_get_text(event, "UID") or block_index].append(event)
 
     series_list = []
     for events in events_by_uid.values():
@@ -159,28 +142,21 @@ def _group_series(blocks: list[bytes]) -> list[list[icalendar.Component]]:
 def parse_feed(body: bytes, window: DateWindow) -> list[Occurrence]:
     """Return the occurrences in `body` that overlap `window`, skipping unreadable events."""
     icalendar.use_zoneinfo()  # type: ignore[no-untyped-call]
-    body = _normalize_lines(body)
-    blocks = EVENT_BLOCK.findall(body)
-    header = _parse_header(EVENT_BLOCK.sub(b"", body), has_events=bool(blocks))
-    relevant_blocks = [block for block in blocks if not _is_outside_window(block, window)]
+    header_lines, blocks = split_feed(body)
+    header = _parse_header(header_lines, has_events=bool(blocks))
+    relevant_blocks = select_relevant_blocks(blocks, window)
+    _check_occurrence_count(count_starts(relevant_blocks, window))
     series_list = _group_series(relevant_blocks)
     if blocks and len(relevant_blocks) == len(blocks) and not series_list:
         raise FeedRefusedError(FeedFailure.NOT_CALENDAR, "No VEVENT in the body is readable.")
 
+    default_timezone = _get_text(header, "X-WR-TIMEZONE")
     occurrences: set[Occurrence] = set()
     for events in series_list:
-        try:
-            occurrences.update(_expand_series(events, _get_text(header, "X-WR-TIMEZONE"), window))
-        except MemoryError:
-            raise
-        except Exception as error:
-            # recurring_ical_events raises many unrelated types on bad input.
-            logger.warning("Skipped a series that cannot be expanded: %s.", type(error).__name__)
-        if len(occurrences) > MAX_IMPORTED_OCCURRENCES:
-            detail = (
-                f"The feed has more than {MAX_IMPORTED_OCCURRENCES} occurrences in the sync window."
-            )
-            raise FeedRefusedError(FeedFailure.TOO_COMPLEX, detail)
+        with _skip_unreadable("series"):
+            for occurrence in _expand_series(events, default_timezone, window):
+                occurrences.add(occurrence)
+                _check_occurrence_count(len(occurrences))
     return list(occurrences)
 
 
