@@ -557,7 +557,7 @@ paths:
     post:
       operationId: calendars_sync_create
       description: Syncs every enabled calendar. A failure is reported in that link's
-        status.
+        status. Calendars that are unfinished after 30 s are synced in the background.
       tags:
       - calendars
       security:

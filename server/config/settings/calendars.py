@@ -17,3 +17,6 @@ GOOGLE_RETURN_URL_SCHEMES = ["starnest"]
 CALENDAR_FEED_ALLOW_LOOPBACK = False
 CALENDAR_FEED_DOWNLOAD_TIMEOUT_SECONDS = 20
 CALENDAR_FEED_PARSE_TIMEOUT_SECONDS = 30
+# How long a request waits for all of a household's calendars. Above the download timeout, so that
+# a feed that hangs is reported.
+CALENDAR_SYNC_TIMEOUT_SECONDS = 30

@@ -27,6 +27,7 @@ from starnest.calendars.models import (
     LinkStatus,
     Source,
 )
+from starnest.calendars.services.fetching import compute_sync_deadline, fetch_concurrently
 from starnest.calendars.services.sync import sync_links
 from starnest.core.clock import get_current_time
 from starnest.core.crypto import (
@@ -176,19 +177,25 @@ def complete_authorization(
         refresh_token=credentials.refresh_token,
         calendars=fetch_calendars(credentials),
     )
-    sync_links(google_account.links.all())
+    sync_links(google_account.links.all(), deadline=compute_sync_deadline())
     return google_account
 
 
-def refresh_calendar_lists(household: Household) -> None:
+def _fetch_calendar_list(google_account: GoogleAccount) -> list[GoogleCalendar] | None:
+    refresh_token = decrypt_text(google_account.refresh_token_encrypted)
+    try:
+        return fetch_calendars(oauth.build_credentials(refresh_token=refresh_token))
+    except CalendarSourceError as error:
+        logger.warning("GoogleAccount %s listed nothing: %s", google_account.id, error.detail)
+        return None
+
+
+def refresh_calendar_lists(household: Household, *, deadline: float) -> None:
     """Offer the calendars that each Google account has gained since it was connected."""
-    for google_account in list(household.google_accounts.all()):
-        release_connection()
-        refresh_token = decrypt_text(google_account.refresh_token_encrypted)
-        try:
-            calendars = fetch_calendars(oauth.build_credentials(refresh_token=refresh_token))
-        except CalendarSourceError as error:
-            logger.warning("GoogleAccount %s listed nothing: %s", google_account.id, error.detail)
+    google_accounts = list(household.google_accounts.all())
+    results = fetch_concurrently(_fetch_calendar_list, google_accounts, deadline=deadline)
+    for google_account, calendars in results:
+        if calendars is None:
             continue
         with lock_household(household.id, change=Change.NONE) as locked_household:
             is_connected = locked_household.google_accounts.filter(pk=google_account.pk).exists()

@@ -3,8 +3,8 @@
 import logging
 from collections import Counter
 from collections.abc import Sequence
-from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
+from functools import partial
 from typing import Any
 from uuid import UUID
 
@@ -23,9 +23,9 @@ from starnest.calendars.occurrences import (
     Occurrence,
     build_span,
 )
+from starnest.calendars.services.fetching import fetch_concurrently
 from starnest.core.clock import get_current_time
 from starnest.core.crypto import decrypt_text
-from starnest.core.database import release_connection
 from starnest.households.locking import Change, lock_households, record_change
 from starnest.households.models import Household
 from starnest.subscriptions.selectors import has_access
@@ -33,7 +33,6 @@ from starnest.subscriptions.selectors import has_access
 logger = logging.getLogger(__name__)
 
 SYNC_INTERVAL_SECONDS = 15 * 60
-FETCH_THREAD_COUNT = 4
 IMPORTED_FIELDS = ("external_id", "title", "is_private", *SPAN_FIELDS)
 
 FetchResult = list[Occurrence] | CalendarSourceError
@@ -134,13 +133,13 @@ def _store_result(fetched_link: CalendarLink, result: FetchResult, started_at: d
             record_change(households[0])
 
 
-def sync_links(links: QuerySet[CalendarLink]) -> None:
-    """Fetch the enabled `links` in parallel and store each result."""
+def sync_links(links: QuerySet[CalendarLink], *, deadline: float | None = None) -> None:
+    """Fetch the enabled `links` and store each result. Those that miss `deadline` become due."""
     started_at = get_current_time()
     enabled_links = list(links.filter(enabled=True).select_related("household", "google_account"))
-    release_connection()
-    with ThreadPoolExecutor(FETCH_THREAD_COUNT) as executor:
-        results = executor.map(lambda link: _fetch_occurrences(link, started_at), enabled_links)
-        for link, result in zip(enabled_links, results, strict=True):
-            _store_result(link, result, started_at)
-            release_connection()
+    pending_ids = {link.id for link in enabled_links}
+    fetch = partial(_fetch_occurrences, now=started_at)
+    for link, result in fetch_concurrently(fetch, enabled_links, deadline=deadline):
+        _store_result(link, result, started_at)
+        pending_ids.remove(link.id)
+    CalendarLink.objects.filter(id__in=pending_ids, enabled=True).update(next_sync_at=started_at)

@@ -13,6 +13,7 @@ from starnest.calendars.serializers.links import (
 )
 from starnest.calendars.services import links
 from starnest.calendars.services.connection import refresh_calendar_lists
+from starnest.calendars.services.fetching import compute_sync_deadline
 from starnest.calendars.services.sync import sync_links
 from starnest.core.rate_limits import RateLimit, enforce_rate_limit
 from starnest.core.validation import find_created_row, get_client_id, validate_input
@@ -30,14 +31,18 @@ class CalendarListView(SubscribedParentView):
 
 class CalendarSyncView(SubscribedParentView):
     @extend_schema(
-        description="Syncs every enabled calendar. A failure is reported in that link's status.",
+        description=(
+            "Syncs every enabled calendar. A failure is reported in that link's status. "
+            "Calendars that are unfinished after 30 s are synced in the background."
+        ),
         request=None,
         responses=CalendarLinkSerializer(many=True),
     )
     def post(self, request: Request) -> Response:
         enforce_rate_limit(SYNC_LIMIT, self.household.id)
-        sync_links(self.household.calendar_links.all())
-        refresh_calendar_lists(self.household)
+        deadline = compute_sync_deadline()
+        sync_links(self.household.calendar_links.all(), deadline=deadline)
+        refresh_calendar_lists(self.household, deadline=deadline)
         return Response(CalendarLinkSerializer(self.household.calendar_links, many=True).data)
 
 
