@@ -1,10 +1,12 @@
 import uuid
 from datetime import date
+from threading import Barrier
 
 import pytest
 
 from starnest.calendars.models import MAX_FREQUENT_SERIES, MAX_LOCAL_EVENTS, Event
 from starnest.calendars.snapshot import get_snapshot_part
+from starnest.households.locking import lock_household
 from tests.calendars.builders import (
     DENTIST,
     build_all_day,
@@ -15,6 +17,7 @@ from tests.calendars.builders import (
     get_version,
     set_timezone,
 )
+from tests.concurrency import run_concurrently
 from tests.factories import MemberFactory
 
 
@@ -100,6 +103,28 @@ def test_patch_keeps_the_omitted_fields_and_bumps_the_version(owner_client):
 
     assert response.json() == event | {"title": "Doctor"}
     assert get_version(owner_client) > version
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_patches_of_different_fields_are_both_kept(
+    owner_client, co_parent_client, member, monkeypatch
+):
+    path = f"/events/{create_event(owner_client, DENTIST)['id']}"
+    barrier = Barrier(2, timeout=10)
+
+    def lock_after_barrier(household_id):
+        barrier.wait()
+        return lock_household(household_id)
+
+    monkeypatch.setattr("starnest.calendars.services.events.lock_household", lock_after_barrier)
+
+    run_concurrently(
+        lambda: owner_client.patch(path, {"title": "Doctor"}),
+        lambda: co_parent_client.patch(path, {"member_id": str(member.id)}),
+    )
+
+    event = owner_client.get(path).json()
+    assert (event["title"], event["member_id"]) == ("Doctor", str(member.id))
 
 
 def test_deleted_event_leaves_the_snapshot(owner_client):

@@ -1,5 +1,6 @@
 """Writes to local events. `fields` are the validated data of the event serializers."""
 
+from collections.abc import Callable
 from datetime import date
 from typing import Any
 from uuid import UUID
@@ -51,10 +52,17 @@ def create_event(*, household_id: UUID, fields: dict[str, Any]) -> Event:
         return stored_event or _insert_event(household, fields)
 
 
-def update_event(*, household_id: UUID, event_id: UUID, fields: dict[str, Any]) -> Event:
-    """Occurrences that were deleted or edited separately stay as they are."""
+def update_event(
+    *, household_id: UUID, event_id: UUID, merge_changes: Callable[[Event], dict[str, Any]]
+) -> Event:
+    """Occurrences that were deleted or edited separately stay as they are.
+
+    `merge_changes` returns the new fields of the stored event. It runs under the lock, so that it
+    keeps a concurrent edit of another field.
+    """
     with lock_household(household_id) as household:
         event = get_object_or_404(household.events, pk=event_id)
+        fields = merge_changes(event)
         check_member(household, fields)
         if event.repeat not in FREQUENT_REPEATS:
             _check_series_limit(household, fields)

@@ -1,4 +1,5 @@
 from datetime import date
+from functools import partial
 from typing import Any
 from uuid import UUID
 
@@ -8,6 +9,7 @@ from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from starnest.calendars.models import Event
 from starnest.calendars.selectors import list_later_occurrences
 from starnest.calendars.serializers.events import (
     EventOccurrenceSerializer,
@@ -45,6 +47,13 @@ class LaterEventListView(SubscribedParentView):
         return Response(list_later_occurrences(household=self.household, now=get_current_time()))
 
 
+def _merge_changes(changes: Any, event: Event) -> dict[str, Any]:
+    """The rules span several fields, so the merged event is validated as a whole."""
+    values = {**EventSerializer(event).data, **changes} if isinstance(changes, dict) else changes
+    fields: dict[str, Any] = validate_input(EventUpdateSerializer, values)
+    return fields
+
+
 class EventView(SubscribedParentView):
     @extend_schema(responses=EventSerializer)
     def get(self, request: Request, id: UUID) -> Response:
@@ -52,12 +61,11 @@ class EventView(SubscribedParentView):
 
     @extend_schema(request=EventUpdateSerializer, responses=EventSerializer)
     def patch(self, request: Request, id: UUID) -> Response:
-        stored_values = EventSerializer(get_object_or_404(self.household.events, pk=id)).data
-        # The rules span several fields, so the merged event is validated as a whole.
-        changes: Any = request.data
-        values = {**stored_values, **changes} if isinstance(changes, dict) else changes
-        fields = validate_input(EventUpdateSerializer, values)
-        event = events.update_event(household_id=self.household.id, event_id=id, fields=fields)
+        event = events.update_event(
+            household_id=self.household.id,
+            event_id=id,
+            merge_changes=partial(_merge_changes, request.data),
+        )
         return Response(EventSerializer(event).data)
 
     @extend_schema(responses={204: None})
