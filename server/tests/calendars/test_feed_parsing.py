@@ -126,6 +126,38 @@ def test_custom_zone_of_one_feed_does_not_apply_to_the_next():
     assert parse_starts(build_feed(event, header=build_custom_zone("-0500"))) == ["01-12 09:00"]
 
 
+@pytest.mark.parametrize(
+    ("start_line", "until"),
+    [
+        ("DTSTART;TZID=America/New_York:20270111T203000", "20270112"),
+        ("DTSTART;TZID=America/New_York:20270111T203000", "20270112T203000"),
+        ("DTSTART;TZID=America/New_York:20270111T203000", "20270113T013000Z"),
+        ("DTSTART:20270111T203000", "20270112"),
+    ],
+)
+def test_series_includes_its_last_day(start_line, until):
+    body = build_feed(f"{start_line}\nRRULE:FREQ=DAILY;UNTIL={until}")
+
+    assert parse_starts(body) == ["01-11 20:30", "01-12 20:30"]
+
+
+def test_series_until_the_last_possible_date_is_read():
+    body = build_feed(f"{DAILY}RRULE:FREQ=MONTHLY;UNTIL=99991231")
+
+    assert parse_starts(body) == ["01-11 11:30"]
+
+
+@pytest.mark.parametrize("name", ["RRULE", "EXDATE;VALUE=DATE", "SEQUENCE"])
+def test_empty_property_is_ignored(name):
+    assert parse_titles(build_feed(f"{SWIM}\n{name}:")) == ["Swim"]
+
+
+def test_trailing_space_in_a_folded_rule_is_ignored():
+    body = build_feed(f"{DAILY}RRULE:FREQ=WEEKLY;COUNT=2;BYD \n AY=MO,TU")
+
+    assert parse_starts(body) == ["01-11 11:30", "01-12 11:30"]
+
+
 def test_edited_instance_of_a_private_series_is_private():
     moved = "UID:daily\nRECURRENCE-ID:20270111T163000Z\nDTSTART:20270111T180000Z"
 

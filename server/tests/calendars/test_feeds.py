@@ -66,6 +66,40 @@ def test_feed_with_cr_line_ends_and_trailing_spaces_is_read(owner_client, feed_h
     assert get_event_values(owner_client, "title") == ["Swim"]
 
 
+def test_feed_with_common_mistakes_has_the_right_dates(owner_client, feed_host):
+    trip = "SUMMARY:Trip\nDTSTART;TZID=Europe/London;VALUE=DATE:20270115\nRRULE:"
+    feed_host.chunks = [build_feed(f"{SWIM}\nRRULE:FREQ=DAILY;UNTIL=20270113", trip)]
+
+    add_feed(owner_client, feed_host.url)
+
+    assert [event["start"] or event["start_date"] for event in get_events(owner_client)] == [
+        "2027-01-12T12:00:00-05:00",
+        "2027-01-13T12:00:00-05:00",
+        "2027-01-15",
+    ]
+
+
+def test_moved_date_of_a_private_event_hides_its_title(owner_client, tv_client, feed_host):
+    series = f"UID:swim\n{SWIM}\nCLASS:PRIVATE\nRDATE:20270113T170000Z"
+    moved = "UID:swim\nSUMMARY:Swim\nRECURRENCE-ID:20270113T170000Z\nDTSTART:20270113T180000Z"
+    feed_host.chunks = [build_feed(series, moved)]
+
+    add_feed(owner_client, feed_host.url)
+
+    assert get_event_values(tv_client, "title") == ["Busy", "Busy"]
+
+
+def test_feed_whose_events_cannot_be_expanded_keeps_the_last_events(owner_client, feed_host):
+    feed_host.chunks = [build_feed(SWIM)]
+    add_feed(owner_client, feed_host.url)
+    feed_host.chunks = [build_feed(f"{SWIM}\nSEQUENCE:first")]
+
+    [link] = owner_client.post("/calendars/sync").json()
+
+    assert link["error_code"] == "feed_not_calendar"
+    assert get_event_values(owner_client, "title") == ["Swim"]
+
+
 def test_wait_for_a_child_process_times_out(owner_client, feed_host, settings, monkeypatch):
     monkeypatch.setattr(feed_client, "_child_process_semaphore", threading.Semaphore(0))
     settings.CALENDAR_FEED_DOWNLOAD_TIMEOUT_SECONDS = 0.01

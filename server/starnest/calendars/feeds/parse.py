@@ -17,6 +17,7 @@ import recurring_ical_events
 
 from starnest.calendars.feeds.blocks import count_starts, select_relevant_blocks, split_feed
 from starnest.calendars.feeds.child_process import FeedFailure, FeedRefusedError, run_child_process
+from starnest.calendars.feeds.repairs import repair_block, repair_until
 from starnest.calendars.occurrences import (
     MAX_IMPORTED_OCCURRENCES,
     ONE_DAY,
@@ -75,8 +76,9 @@ def _parse_header(header: bytes, *, has_events: bool) -> icalendar.Calendar:
 
 
 def _parse_event(block: bytes) -> icalendar.Component:
-    event = icalendar.Component.from_ical(block)
-    if not isinstance(event.decoded("DTSTART"), date):
+    event = icalendar.Component.from_ical(repair_block(block))
+    start = event.decoded("DTSTART")
+    if not isinstance(start, date):
         raise ValueError("DTSTART is not a date.")
     for rule in _get_values(event, "RRULE"):
         if not isinstance(rule, icalendar.vRecur) or rule.get("INTERVAL", [1])[0] < 1:
@@ -85,6 +87,8 @@ def _parse_event(block: bytes) -> icalendar.Component:
         is_endless = "COUNT" not in rule and "UNTIL" not in rule
         if frequency == "SECONDLY" or (frequency == "MINUTELY" and is_endless):
             raise FeedRefusedError(FeedFailure.TOO_COMPLEX, f"An RRULE has FREQ={frequency}.")
+        if "UNTIL" in rule:
+            rule["UNTIL"] = [repair_until(rule["UNTIL"][0], start)]
     return event
 
 
@@ -99,7 +103,7 @@ def _expand_series(
     if default_timezone:
         calendar.add("X-WR-TIMEZONE", default_timezone)
     calendar.subcomponents = list(events)
-    is_series_private = any(_is_private(event) for event in events if "RRULE" in event)
+    is_series_private = any(_is_private(event) for event in events if "RECURRENCE-ID" not in event)
 
     # Unlike `between`, this copies the event only for the instances that the caller consumes.
     query = recurring_ical_events.of(calendar)
@@ -146,17 +150,18 @@ def parse_feed(body: bytes, window: DateWindow) -> list[Occurrence]:
     header = _parse_header(header_lines, has_events=bool(blocks))
     relevant_blocks = select_relevant_blocks(blocks, window)
     _check_occurrence_count(count_starts(relevant_blocks, window))
-    series_list = _group_series(relevant_blocks)
-    if blocks and len(relevant_blocks) == len(blocks) and not series_list:
-        raise FeedRefusedError(FeedFailure.NOT_CALENDAR, "No VEVENT in the body is readable.")
 
     default_timezone = _get_text(header, "X-WR-TIMEZONE")
     occurrences: set[Occurrence] = set()
-    for events in series_list:
+    has_readable_event = len(relevant_blocks) < len(blocks)
+    for events in _group_series(relevant_blocks):
         with _skip_unreadable("series"):
             for occurrence in _expand_series(events, default_timezone, window):
                 occurrences.add(occurrence)
                 _check_occurrence_count(len(occurrences))
+            has_readable_event = True
+    if blocks and not has_readable_event:
+        raise FeedRefusedError(FeedFailure.NOT_CALENDAR, "No VEVENT in the body is readable.")
     return list(occurrences)
 
 
