@@ -6,7 +6,7 @@ from django.core.files.storage import default_storage
 from starnest.accounts.models import Account
 from starnest.core.clock import get_current_time
 from starnest.core.database import release_connection
-from starnest.core.errors import NotFound
+from starnest.core.errors import ApiError, NotFound
 from starnest.core.jobs import queue_task_on_commit
 from starnest.core.validation import find_created_row
 from starnest.households.locking import Change, lock_household, record_change
@@ -40,13 +40,15 @@ def create_photo(
         uploaded_by=uploaded_by,
     )
 
-    stored_photo = None
     try:
         storage.save_photo_files(photo.object_key, image)
         stored_photo = _insert_photo(photo)
-    finally:
-        if stored_photo is not photo:
-            _schedule_file_deletion([photo.object_key])
+    # After a database error the row may have committed, so those files are left to the daily purge.
+    except ApiError:
+        _schedule_file_deletion([photo.object_key])
+        raise
+    if stored_photo is not photo:
+        _schedule_file_deletion([photo.object_key])
     return stored_photo
 
 

@@ -1,9 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from uuid import uuid4
 
 import pytest
-from django.db import connection
+from django.db import OperationalError, connection
 
+from starnest.households.locking import lock_household
 from starnest.photos.models import MAX_PHOTOS
 from starnest.photos.storage import list_file_keys
 from starnest.subscriptions.models import Subscription
@@ -83,6 +85,24 @@ def test_parallel_retries_store_one_photo(owner_client, household):
     assert statuses == [201] * 4
     assert household.photos.count() == 1
     assert len(list_file_keys(household.id)) == 2
+
+
+def test_retry_after_an_unacknowledged_commit_returns_a_photo_with_its_file(
+    owner_client, monkeypatch, django_capture_on_commit_callbacks
+):
+    @contextmanager
+    def lock_and_lose_connection(*args, **kwargs):
+        with lock_household(*args, **kwargs) as household:
+            yield household
+        raise OperationalError("server closed the connection unexpectedly")
+
+    monkeypatch.setattr("starnest.photos.services.lock_household", lock_and_lose_connection)
+    photo_id = str(uuid4())
+    with django_capture_on_commit_callbacks(execute=True):
+        assert upload_photo(owner_client, id=photo_id).status_code == 503
+
+    assert upload_photo(owner_client, id=photo_id).status_code == 201
+    assert owner_client.get(f"/photos/{photo_id}/file").status_code == 200
 
 
 def test_upload_without_a_file_names_the_field(owner_client):
