@@ -49,6 +49,8 @@ def accept_invitation(
     with membership.lock_account(account, household_id) as households:
         # Read again under the lock: a parallel request may have used or withdrawn it.
         get_invitation_by_code(code=code).delete()
+        # An unused invitation to the same address would let the parent rejoin after a removal.
+        households[household_id].invitations.filter(email=account.email).delete()
         check_row_limit(list_parents(household_id=household_id), limit=MAX_PARENTS, name="parents")
         if previous_household := households.get(account.household_id):
             if is_sole_owner(account) and not confirm_household_deletion:

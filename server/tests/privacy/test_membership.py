@@ -41,6 +41,15 @@ def test_invitation_works_once(code):
     assert accept(create_newcomer_client(), code).json()["code"] == "invalid_invitation"
 
 
+def test_joining_by_a_link_ends_the_emailed_invitation(owner_client, code):
+    newcomer = AccountFactory(household=None, is_owner=False)
+    assert owner_client.post("/invitations", {"email": newcomer.email}).status_code == 201
+
+    accept(create_client(newcomer), code)
+
+    assert owner_client.get("/invitations").json() == []
+
+
 def test_existing_parent_does_not_use_up_the_invitation(owner_client, code):
     assert accept(owner_client, code).json()["code"] == "already_in_household"
     assert accept(create_newcomer_client(), code).status_code == 200
