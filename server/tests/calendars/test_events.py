@@ -193,6 +193,23 @@ def test_edit_cannot_exceed_the_series_limit(owner_client, household):
     assert response.json()["code"] == "limit_exceeded"
 
 
+def test_ended_series_do_not_count_toward_the_series_limit(owner_client, household, clock):
+    store_events(household, MAX_FREQUENT_SERIES, repeat="daily", repeat_until=date(2027, 1, 13))
+    clock.advance(days=3)
+
+    assert owner_client.post("/events", DENTIST | {"repeat": "daily"}).status_code == 201
+
+
+def test_ended_series_cannot_be_extended_past_the_series_limit(owner_client, household, clock):
+    series = create_daily_series(owner_client)
+    store_events(household, MAX_FREQUENT_SERIES, repeat="daily")
+    clock.advance(days=4)
+
+    response = owner_client.patch(f"/events/{series['id']}", {"repeat_until": None})
+
+    assert response.json()["code"] == "limit_exceeded"
+
+
 def test_series_can_be_edited_at_the_series_limit(owner_client, household):
     store_events(household, MAX_FREQUENT_SERIES - 1, repeat="daily")
     series = create_daily_series(owner_client)

@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from django.db.models import Q
 from django.forms import model_to_dict
 from django.shortcuts import get_object_or_404
 
@@ -18,6 +19,7 @@ from starnest.calendars.models import (
 )
 from starnest.calendars.occurrences import ONE_DAY, DateWindow
 from starnest.calendars.recurrence import expand_series
+from starnest.core.clock import get_current_time
 from starnest.core.errors import NotFound
 from starnest.core.validation import check_row_limit, find_created_row
 from starnest.households.locking import lock_household
@@ -33,9 +35,14 @@ def check_member(household: Household, fields: dict[str, Any]) -> None:
         get_object_or_404(household.members, pk=fields["member_id"])
 
 
-def _check_series_limit(household: Household, fields: dict[str, Any]) -> None:
-    if fields.get("repeat") in FREQUENT_REPEATS:
+def _check_series_limit(
+    household: Household, fields: dict[str, Any], event_id: UUID | None = None
+) -> None:
+    """A series that has ended does not count: no screen lists it, so nobody can delete it."""
+    today = household.get_local_date(get_current_time())
+    if fields.get("repeat") in FREQUENT_REPEATS and (fields["repeat_until"] or today) >= today:
         series = household.events.filter(repeat__in=FREQUENT_REPEATS)
+        series = series.exclude(Q(repeat_until__lt=today) | Q(pk=event_id))
         check_row_limit(series, limit=MAX_FREQUENT_SERIES, name="daily or weekly events")
 
 
@@ -64,8 +71,7 @@ def update_event(
         event = get_object_or_404(household.events, pk=event_id)
         fields = merge_changes(event)
         check_member(household, fields)
-        if event.repeat not in FREQUENT_REPEATS:
-            _check_series_limit(household, fields)
+        _check_series_limit(household, fields, event.id)
         if all(getattr(event, name) == fields[name] for name in SCHEDULE_FIELDS):
             # The household's zone may have changed, and `repeat_days` are days in the stored one.
             fields = fields | {"timezone": event.timezone}
