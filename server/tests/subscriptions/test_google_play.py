@@ -39,6 +39,12 @@ def test_unpaid_token_gives_no_access(owner_client, google_play, purchase_token,
     assert (response.json()["code"], get_state(owner_client)) == (expected_code, "none")
 
 
+def test_answer_that_is_no_purchase_counts_as_an_outage(owner_client, google_play):
+    google_play.purchases["token"] = "<html>Maintenance</html>"
+
+    assert submit_purchase(owner_client, "token", "google").json()["code"] == "store_unavailable"
+
+
 def test_verified_purchase_is_acknowledged(owner_client, google_play):
     google_play.add_purchase("token")
 

@@ -1,5 +1,6 @@
 from datetime import datetime
 from http import HTTPStatus
+from http.client import HTTPException
 from typing import Any
 
 import httplib2
@@ -50,6 +51,9 @@ class GooglePlayVerifier(PurchaseVerifier):
         purchase = self._execute_request(
             subscriptions.get(packageName=settings.GOOGLE_PLAY_PACKAGE_NAME, token=reference)
         )
+        # The client returns a body that is not JSON as a string.
+        if not isinstance(purchase, dict) or "subscriptionState" not in purchase:
+            raise StoreUnavailable("Google Play answered 200 without a subscriptionState.")
         if purchase["subscriptionState"] == "SUBSCRIPTION_STATE_PENDING":
             raise PurchasePending("Google Play has not received the payment.")
         line_item = _find_line_item(purchase)
@@ -91,7 +95,7 @@ class GooglePlayVerifier(PurchaseVerifier):
             raise StoreUnavailable(
                 f"Google Play answered with status {error.status_code}."
             ) from None
-        except (GoogleAuthError, httplib2.HttpLib2Error, OSError) as error:
+        except (GoogleAuthError, httplib2.HttpLib2Error, HTTPException, OSError) as error:
             raise StoreUnavailable(
                 f"The Google Play request failed: {type(error).__name__}."
             ) from error
