@@ -112,8 +112,8 @@ def _expand_series(
         occurrence = build_occurrence(
             uid=_get_text(instance, "UID"),
             title=_get_text(instance, "SUMMARY"),
-            start=instance["DTSTART"].dt,
-            end=instance["DTEND"].dt,
+            start=instance.decoded("DTSTART"),
+            end=instance.decoded("DTEND"),
             is_private=is_series_private or _is_private(instance),
             zone=window.zone,
         )
