@@ -40,7 +40,8 @@ def _check_series_limit(
 ) -> None:
     """A series that has ended does not count: no screen lists it, so nobody can delete it."""
     today = household.get_local_date(get_current_time())
-    if fields.get("repeat") in FREQUENT_REPEATS and (fields["repeat_until"] or today) >= today:
+    has_ended = (fields.get("repeat_until") or date.max) < today
+    if fields.get("repeat") in FREQUENT_REPEATS and not has_ended:
         series = household.events.filter(repeat__in=FREQUENT_REPEATS)
         series = series.exclude(Q(repeat_until__lt=today) | Q(pk=event_id))
         check_row_limit(series, limit=MAX_FREQUENT_SERIES, name="daily or weekly events")
