@@ -68,6 +68,12 @@ def list_local_occurrences(*, household: Household, window: DateWindow) -> Itera
             yield _build_row(event, window.zone)
 
 
+def _is_copy(event: Row, row: Row) -> bool:
+    """`event` has the UID and the span of `row`. Unrelated feeds can share a UID such as "1"."""
+    titles = {event["title"], row["title"]} - {PRIVATE_TITLE}
+    return len(titles) <= 1 and event["calendar_link_id"] not in row["calendar_link_ids"]
+
+
 def list_imported_occurrences(
     *, household: Household, sources: dict[UUID, str], window: DateWindow
 ) -> list[Row]:
@@ -87,7 +93,7 @@ def list_imported_occurrences(
         for event in events_by_link[link_id]:
             invitation = (event["external_id"] or event["id"], *map(event.get, SPAN_FIELDS))
             row = row_by_invitation.get(invitation)
-            if row is None or link_id in row["calendar_link_ids"]:
+            if row is None or not _is_copy(event, row):
                 row = _build_row(event, window.zone) | {"source": source}
                 row_by_invitation[invitation] = row
                 rows.append(row)

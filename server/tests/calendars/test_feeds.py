@@ -89,6 +89,15 @@ def test_moved_date_of_a_private_event_hides_its_title(owner_client, tv_client, 
     assert get_event_values(tv_client, "title") == ["Busy", "Busy"]
 
 
+def test_different_events_of_two_feeds_that_share_a_uid_stay_apart(owner_client, feed_host):
+    feed_host.chunks = [build_feed(f"UID:1\n{SWIM}")]
+    add_feed(owner_client, feed_host.url)
+    feed_host.chunks = [build_feed(f"UID:1\n{SWIM}".replace("Swim", "Piano"))]
+    add_feed(owner_client, f"{feed_host.base_url}/music.ics", name="Music")
+
+    assert get_event_values(owner_client, "title") == ["Piano", "Swim"]
+
+
 def test_feed_whose_events_cannot_be_expanded_keeps_the_last_events(owner_client, feed_host):
     feed_host.chunks = [build_feed(SWIM)]
     add_feed(owner_client, feed_host.url)
