@@ -152,6 +152,12 @@ def test_empty_property_is_ignored(name):
     assert parse_titles(build_feed(f"{SWIM}\n{name}:")) == ["Swim"]
 
 
+def test_event_that_a_revision_moves_out_of_the_window_is_left_out():
+    postponed = "UID:swim\nSEQUENCE:1\nDTSTART:20270612T170000Z\nDTEND:20270612T180000Z"
+
+    assert parse_titles(build_feed(f"UID:swim\nSEQUENCE:0\n{SWIM}", postponed)) == []
+
+
 def test_trailing_space_in_a_folded_rule_is_ignored():
     body = build_feed(f"{DAILY}RRULE:FREQ=WEEKLY;COUNT=2;BYD \n AY=MO,TU")
 

@@ -13,6 +13,7 @@ EVENT_BLOCK = re.compile(
     rb"(^BEGIN:VEVENT\b(?:.*\n)+?(?:END:VEVENT\b|(?=BEGIN:VEVENT\b|END:VCALENDAR\b)))", LINE_FLAGS
 )
 RECURRENCE_LINE = re.compile(rb"\n(?:RRULE|RDATE|RECURRENCE-ID)[;:]", LINE_FLAGS)
+UID_LINE = re.compile(rb"\nUID[;:].*", LINE_FLAGS)
 BOUNDARY_DATE = re.compile(rb"\nDT(?:START|END).*:(\d{8})(?:T\d{6}Z?)?$", LINE_FLAGS)
 
 
@@ -33,7 +34,7 @@ def _format_date(value: date) -> bytes:
 
 
 def select_relevant_blocks(blocks: list[bytes], window: DateWindow) -> list[bytes]:
-    """Leave out the single events that are far from `window`."""
+    """Leave out the single events that are far from `window`, unless they revise a near one."""
     earliest = _format_date(window.start_date - ZONE_MARGIN)
     latest = _format_date(window.end_date + ZONE_MARGIN)
 
@@ -43,7 +44,11 @@ def select_relevant_blocks(blocks: list[bytes], window: DateWindow) -> list[byte
             return True
         return bool(max(dates) >= earliest and min(dates) <= latest)
 
-    return list(filter(is_relevant, blocks))
+    def get_event_key(block: bytes) -> bytes:
+        return match[0] if (match := UID_LINE.search(block)) else block
+
+    relevant_keys = {get_event_key(block) for block in blocks if is_relevant(block)}
+    return [block for block in blocks if get_event_key(block) in relevant_keys]
 
 
 def count_starts(blocks: list[bytes], window: DateWindow) -> int:
