@@ -17,6 +17,7 @@ ACCEPTED_FORMATS = ["JPEG", "PNG", "HEIF"]
 MAX_EDGE_PIXELS = 1920
 THUMBNAIL_EDGE_PIXELS = 480
 JPEG_QUALITY = 85
+UPRIGHT_ORIENTATION = 1
 # Only a baseline JPEG can be decoded at a reduced scale. Other files need memory for every pixel.
 MAX_BASELINE_JPEG_MEGAPIXELS = 64
 MAX_OTHER_MEGAPIXELS = 25
@@ -70,7 +71,7 @@ def _decode_image(content: bytes) -> Image.Image:
             _check_heif_length(content)
         # Converting and transposing each copy the image, so it is reduced first.
         image = _reduce_image(source)
-        orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
+        orientation = _read_orientation(source)
 
     image = _convert_to_srgb(image)
     image.info.clear()
@@ -79,6 +80,14 @@ def _decode_image(content: bytes) -> Image.Image:
     exif.clear()
     exif[ExifTags.Base.Orientation] = orientation
     return ImageOps.exif_transpose(image)
+
+
+def _read_orientation(image: Image.Image) -> object:
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation, UPRIGHT_ORIENTATION)
+    except DECODER_ERRORS as error:
+        logger.info("Ignoring an unreadable EXIF block: %s", error)
+        return UPRIGHT_ORIENTATION
 
 
 def _check_pixel_count(image: Image.Image) -> None:

@@ -97,6 +97,13 @@ def test_malformed_exif_tag_does_not_prevent_rotation(store_image):
     assert store_image(create_image_bytes(exif=malformed_exif)).size == (300, 400)
 
 
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_photo_with_an_unreadable_exif_header_is_stored(store_image, image_format):
+    content = create_image_bytes(image_format=image_format, exif=b"Exif\0\0not a TIFF header")
+
+    assert store_image(content).size == (400, 300)
+
+
 def test_rotated_heic_is_rotated_once(store_image):
     content = encode_image(create_marked_image((400, 300)), "HEIF", exif=create_exif(6).tobytes())
 
