@@ -4,8 +4,8 @@ import pytest
 from django.db import transaction
 
 from dev.fakes.google import run_google_fake
-from dev.fakes.google.server import serve_on_loopback
 from dev.fakes.google.state import google_state
+from dev.loopback import serve_on_loopback
 from tests.calendars.builders import (
     GOOGLE_EMAIL,
     build_feed,

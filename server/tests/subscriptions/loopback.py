@@ -3,7 +3,7 @@ from http import HTTPStatus
 
 from cryptography.hazmat.primitives import serialization
 
-from dev.fakes.google.server import serve_on_loopback
+from dev.loopback import serve_on_loopback
 
 
 def serialize_private_key(key):

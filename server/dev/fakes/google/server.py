@@ -1,12 +1,9 @@
 import os
-import threading
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
-from socketserver import ThreadingMixIn
 from typing import Any
 from unittest import mock
-from wsgiref.simple_server import WSGIRequestHandler, WSGIServer, make_server
-from wsgiref.types import StartResponse, WSGIApplication
+from wsgiref.types import StartResponse
 
 from django.conf import settings
 from django.core.handlers.wsgi import WSGIRequest
@@ -14,6 +11,7 @@ from django.test import override_settings
 from django.urls import path, resolve
 
 from dev.fakes.google import calendar_api, oauth
+from dev.loopback import serve_on_loopback
 
 urlpatterns = [
     path("token", oauth.handle_token),
@@ -21,27 +19,6 @@ urlpatterns = [
     path("calendar/v3/users/me/calendarList", calendar_api.handle_list),
     path("calendar/v3/calendars/<str:calendar_id>/events", calendar_api.handle_list),
 ]
-
-
-class ThreadingWsgiServer(ThreadingMixIn, WSGIServer):
-    daemon_threads = True
-
-
-class SilentRequestHandler(WSGIRequestHandler):
-    def log_message(self, format: str, *args: Any) -> None:
-        """Write no access log."""
-
-
-@contextmanager
-def serve_on_loopback(application: WSGIApplication) -> Iterator[str]:
-    """Serve `application` on a free loopback port, and yield its base URL."""
-    server = make_server("127.0.0.1", 0, application, ThreadingWsgiServer, SilentRequestHandler)
-    with server:
-        threading.Thread(target=server.serve_forever, args=[0.05], daemon=True).start()
-        try:
-            yield f"http://127.0.0.1:{server.server_port}"
-        finally:
-            server.shutdown()
 
 
 def _handle_request(environ: dict[str, Any], start_response: StartResponse) -> Iterable[bytes]:
