@@ -6,15 +6,14 @@ const sirv = require('sirv');
 const { ROOT_DIRECTORY } = require('../../scripts/environment');
 const { PHONE_PORT, TV_PORT } = require('./addresses');
 
-function servePreview(directory, port) {
-    const handleRequest = sirv(path.join(ROOT_DIRECTORY, directory), { single: true, dotfiles: true, maxAge: 3600 });
-    return http.createServer(handleRequest).listen(port, '127.0.0.1');
+const PORT_BY_PREVIEW_NAME = { phone: PHONE_PORT, tv: TV_PORT };
+
+function servePreview(previewName) {
+    const directory = path.join(ROOT_DIRECTORY, 'dev', previewName, 'dist');
+    const handleRequest = sirv(directory, { single: true, dotfiles: true, maxAge: 3600 });
+    return http.createServer(handleRequest).listen(PORT_BY_PREVIEW_NAME[previewName], '127.0.0.1');
 }
 
-function servePreviews() {
-    return [servePreview('dev/phone/dist', PHONE_PORT), servePreview('dev/tv/dist', TV_PORT)];
-}
+if (require.main === module) Object.keys(PORT_BY_PREVIEW_NAME).forEach(servePreview);
 
-if (require.main === module) servePreviews();
-
-module.exports = { servePreviews };
+module.exports = { servePreview };
