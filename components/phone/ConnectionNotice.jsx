@@ -2,12 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSnapshot } from '../../hooks/useSnapshot';
 import { getColorPalette } from '../../utils/color';
 import Icon from '../Icon';
 import ThemedText from './ThemedText';
 
+/** Shows over a household's snapshot, whose sync retries by itself. Any other screen reports its own failed request. */
 export default function ConnectionNotice() {
-    if (!useIsOffline()) return null;
+    const isOffline = useIsOffline();
+    const hasSnapshot = useSnapshot() !== undefined;
+    if (!isOffline || !hasSnapshot) return null;
     return (
         <View accessible role="status" aria-live="polite" style={styles.notice}>
             <Icon name="wifi-off" size={13} color={COLORS.warning} />

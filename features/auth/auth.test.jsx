@@ -58,6 +58,17 @@ describe('password', () => {
         expect(server.getRequests('POST /auth/signup')).toEqual([]);
     });
 
+    test('an unreachable server is explained without a promise to reconnect', async () => {
+        const { server } = await renderSignedOut();
+        server.setReachable(false);
+
+        await typeInField('Email', EMAIL);
+        await pressControl('Email me a sign-in link');
+
+        expect(screen.getByText(/^Can’t reach Starnest/)).toBeOnTheScreen();
+        expect(screen.queryByText(/Trying to reconnect/)).not.toBeOnTheScreen();
+    });
+
     test('wrong credentials are explained and the input is kept', async () => {
         await renderSignedOut({ routes: { 'POST /auth/login': createErrorReply(401, 'invalid_credentials') } });
 

@@ -75,6 +75,7 @@ describe('member cards', () => {
         await pressControl('Mark morning done for Mira');
 
         expect(screen.getByText(/Can’t reach Starnest/)).toBeOnTheScreen();
+        expect(screen.getByText('Offline. Trying to reconnect…')).toBeOnTheScreen();
         expect(screen.getByText('0 of 3 done today')).toBeVisible();
     });
 });
