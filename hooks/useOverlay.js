@@ -4,8 +4,8 @@ export const OverlayActionsContext = createContext(null);
 export const OverlayStateContext = createContext(null);
 
 /**
- * Returns `confirm({ title, message, confirmLabel, cancelLabel?, isDestructive? })`, which resolves to whether the
- * user confirmed.
+ * Returns `confirm({ title, message, confirmLabel, cancelLabel?, isDestructive? })`, which resolves to true for
+ * `confirmLabel`, false for `cancelLabel`, and null if it is closed without an answer.
  */
 export function useConfirm() {
     return useContext(OverlayActionsContext).confirm;

@@ -22,7 +22,7 @@ export default function ConfirmationPanel({
         </>
     );
     return (
-        <SheetPanel title={title} onClose={() => onAnswer(false)} footer={buttons}>
+        <SheetPanel title={title} onClose={() => onAnswer(null)} footer={buttons}>
             <ThemedText color={COLORS.textSecondary}>{message}</ThemedText>
         </SheetPanel>
     );

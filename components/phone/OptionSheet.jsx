@@ -8,13 +8,13 @@ import ThemedText from './ThemedText';
 
 /**
  * A list of `options`: `{ value, label }` with any ListRow props. With `value` it is a radio list, and without it
- * a menu. A press calls `onClose()` and then `onSelect(value)`.
+ * a menu. A press awaits `onSelect(value)` and then closes, so that a confirmation opens in this sheet's modal.
  */
 export default function OptionSheet({ title, message, options, value, onSelect, onClose }) {
-    function handleSelect(optionValue) {
+    async function handleSelect(optionValue) {
         playSelectionHaptic();
+        await onSelect(optionValue);
         onClose();
-        onSelect(optionValue);
     }
 
     function getRadioProps(optionValue) {

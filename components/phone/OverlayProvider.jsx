@@ -32,9 +32,9 @@ export default function OverlayProvider({ children }) {
             hideToast: () => setToast(null),
             async confirm(options) {
                 Keyboard.dismiss();
-                const isConfirmed = await new Promise((onAnswer) => setConfirmation({ ...options, onAnswer }));
+                const answer = await new Promise((onAnswer) => setConfirmation({ ...options, onAnswer }));
                 setConfirmation(null);
-                return isConfirmed;
+                return answer;
             },
             registerSheet(sheetId) {
                 setSheetIds((ids) => [...ids, sheetId]);
@@ -55,7 +55,7 @@ export default function OverlayProvider({ children }) {
                 {children}
                 {!hasOpenSheet && toast && <Toast {...toast} />}
                 {!hasOpenSheet && confirmation && (
-                    <SheetModal title={confirmation.title} onRequestClose={() => confirmation.onAnswer(false)}>
+                    <SheetModal title={confirmation.title} onRequestClose={() => confirmation.onAnswer(null)}>
                         <ConfirmationPanel {...confirmation} />
                     </SheetModal>
                 )}

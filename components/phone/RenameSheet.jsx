@@ -9,8 +9,8 @@ import FormTextField from './FormTextField';
 
 const renameSchema = object({ name: nameSchema });
 
-/** Edits `name`, and closes when the promise of `onRename(name)` resolves. */
-export default function RenameSheet({ title, name, onRename, onClose }) {
+/** Edits `name`, and closes when the promise of `onRename(name)` resolves. `children` go below the field. */
+export default function RenameSheet({ title, name, autoFocus = true, onRename, onClose, children }) {
     const form = useForm({ resolver: yupResolver(renameSchema), defaultValues: { name } });
     const handleSubmit = useFormSubmit(form, async (values) => {
         await onRename(values.name);
@@ -22,10 +22,11 @@ export default function RenameSheet({ title, name, onRename, onClose }) {
                 control={form.control}
                 name="name"
                 label="Name"
-                autoFocus
+                autoFocus={autoFocus}
                 returnKeyType="done"
                 onSubmitEditing={handleSubmit}
             />
+            {children}
         </FormSheet>
     );
 }

@@ -12,7 +12,8 @@ import Toast from './Toast';
  * keyboard, `isTall` fills the screen, and `isScrollable={false}` leaves scrolling to a list among the children.
  *
  * The topmost sheet draws the toast and the confirmation inside its own modal, which covers every other view. A second
- * modal would not do: iOS leaves the outer one on screen when both are dismissed at once.
+ * modal would not do: iOS leaves the outer one on screen when both are dismissed at once, and drops a modal that opens
+ * while another closes. So a sheet stays mounted until its confirmation is answered.
  */
 export default function Sheet({ title, onClose, isDirty, ...panelProps }) {
     const sheetId = useId();
@@ -22,7 +23,7 @@ export default function Sheet({ title, onClose, isDirty, ...panelProps }) {
     useLayoutEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
 
     async function handleClose() {
-        if (confirmation) confirmation.onAnswer(false);
+        if (confirmation) confirmation.onAnswer(null);
         else if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
     }
 

@@ -89,9 +89,9 @@ test('TVs', async ({ household, openPhone }) => {
     await getButton(page, 'Done').click();
     await captureWhenVisible(page, 'Last seen', 'tvs');
     await page.getByRole('button', { name: 'Living room TV' }).click();
-    await captureWhenVisible(page, /^Rename$/, 'tv-menu');
-    await getButton(page, 'Rename').click();
-    await captureWhenVisible(page, 'Rename TV', 'tv-rename');
+    await captureWhenVisible(page, 'Edit TV', 'tv-editor');
+    await getButton(page, 'Remove TV').click();
+    await captureWhenVisible(page, 'Remove Living room TV?', 'tv-removal');
 });
 
 test('Settings', async ({ openPhone }) => {

@@ -25,7 +25,12 @@ export default function InviteButtons({ isAtLimit }) {
                 <Banner message={`A household has room for ${MAX_PARENTS} parents, counting open invitations.`} />
             ) : (
                 <>
-                    <Button label="Invite by email" icon="mail" onPress={() => setIsEmailSheetOpen(true)} />
+                    <Button
+                        label="Invite by email"
+                        icon="mail"
+                        isDisabled={createLink.isPending}
+                        onPress={() => setIsEmailSheetOpen(true)}
+                    />
                     <Button
                         label="Invite with a link"
                         icon="link"

@@ -3,6 +3,7 @@ import { Share } from 'react-native';
 
 import { buildAccount } from '../../test/factories';
 import { createErrorReply, createReply } from '../../test/mockServer';
+import { getModalTitles } from '../../test/modals';
 import { renderPhone } from '../../test/renderPhone';
 import { flushRequests } from '../../test/timers';
 import { pressControl, typeInField } from '../../test/userActions';
@@ -119,6 +120,14 @@ describe('Parents', () => {
         expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(`/links/join#${CODE}`) });
     });
 
+    test('the email sheet cannot open while the sheet of a link is on its way', async () => {
+        await renderAt('/parents', { routes: { 'POST /invitations': () => new Promise(() => {}) } });
+
+        await pressControl('Invite with a link');
+
+        expect(screen.getByRole('button', { name: 'Invite by email' })).toBeDisabled();
+    });
+
     test('open invitations count toward the limit of parents', async () => {
         const invitations = ['a', 'b', 'c', 'd'].map((id) => ({ ...INVITATION, id }));
         await renderAt('/parents', { routes: { 'GET /invitations': invitations } });
@@ -141,9 +150,11 @@ describe('Parents', () => {
 
         await pressControl(/alex@example.com/);
         await pressControl('Remove from household');
+        expect(getModalTitles()).toEqual(['Co-parent']);
         await pressControl('Remove');
 
         expect(server.getRequests(`DELETE /parents/${CO_PARENT.id}`)).toHaveLength(1);
+        expect(getModalTitles()).toEqual([]);
     });
 
     test('a co-parent has no menu for the owner', async () => {

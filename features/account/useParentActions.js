@@ -1,7 +1,10 @@
 import { useConfirm, useToast } from '../../hooks/useOverlay';
 import { useGrantOwnership, useRemoveParent } from './useParents';
 
-/** Returns functions that take a parent, ask for confirmation, apply the change and report its result. */
+/**
+ * Returns functions that take a parent, ask for confirmation, apply the change and report its result. Each resolves
+ * once the confirmation is answered.
+ */
 export function useParentActions() {
     const confirm = useConfirm();
     const { showToast, showErrorToast } = useToast();
@@ -10,7 +13,7 @@ export function useParentActions() {
 
     async function confirmAndMutate(mutation, parent, { successMessage, ...confirmation }) {
         if (!(await confirm(confirmation))) return;
-        await mutation.mutateAsync(parent).then(() => showToast(successMessage), showErrorToast);
+        mutation.mutateAsync(parent).then(() => showToast(successMessage), showErrorToast);
     }
 
     return {

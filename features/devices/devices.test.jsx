@@ -112,7 +112,6 @@ describe('the list of TVs', () => {
         await renderTvList();
 
         await pressControl(/^Living room TV/);
-        await pressControl('Rename');
         await typeInField('Name', 'Den');
         await pressControl('Save');
 
@@ -123,9 +122,10 @@ describe('the list of TVs', () => {
         await renderTvList();
 
         await pressControl(/^Living room TV/);
-        await pressControl('Remove');
         await pressControl('Remove TV');
+        await pressControl('Remove');
 
         expect(screen.getByText('No TVs yet')).toBeOnTheScreen();
+        expect(screen.getByText('Living room TV removed')).toBeOnTheScreen();
     });
 });

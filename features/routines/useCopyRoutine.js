@@ -9,11 +9,11 @@ import { useStartDatePrompt } from './useStartDatePrompt';
 
 /**
  * Returns `copyToMembers(members)`, which stores a copy of `source`, a routine or a template, for each member.
- * It resolves to false if the user cancels `prompt`, and rejects if the request fails.
+ * It resolves to false if the user cancels the start date prompt, and rejects if the request fails.
  */
 export function useCopyRoutine(source) {
     const { showToast } = useToast();
-    const { applyStartDates, prompt } = useStartDatePrompt();
+    const applyStartDates = useStartDatePrompt();
     const createRoutines = useCreateRoutines();
     // An unconfirmed copy keeps its id, so a retry after a lost answer creates nothing twice.
     const copyByMemberIdRef = useRef({});
@@ -31,5 +31,5 @@ export function useCopyRoutine(source) {
         return true;
     }
 
-    return { copyToMembers, isCopying: createRoutines.isPending, prompt };
+    return { copyToMembers, isCopying: createRoutines.isPending };
 }

@@ -11,6 +11,7 @@ import SearchSheet from './SearchSheet';
 const MIN_SEARCH_LENGTH = 2;
 const EMPTY_QUERY = { data: [] };
 
+/** Closes once `onSelect(city)` resolves, so that a confirmation opens in this sheet's modal. */
 export default function CitySheet({ onSelect, onClose }) {
     const api = useApi();
     const [searchText, setSearchText] = useState('');
@@ -26,9 +27,9 @@ export default function CitySheet({ onSelect, onClose }) {
         meta: { isPersisted: false, isVersionIndependent: true },
     });
 
-    function handleSelect(city) {
+    async function handleSelect(city) {
+        await onSelect(city);
         onClose();
-        onSelect(city);
     }
 
     return (

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAccount, buildHousehold, buildSnapshot } from '../../test/factories';
 import { createErrorReply } from '../../test/mockServer';
+import { getModalTitles } from '../../test/modals';
 import { renderPhone } from '../../test/renderPhone';
 import { pressControl, typeInField } from '../../test/userActions';
 
@@ -159,9 +160,11 @@ describe('Settings', () => {
         const server = await renderSettings();
 
         await chooseChicago('Location');
+        expect(getModalTitles()).toEqual(['Town or city']);
         await pressControl(answer);
 
         expect(server.getRequests('PATCH /household').map(({ body }) => body)).toEqual([expectedBody]);
+        expect(getModalTitles()).toEqual([]);
     });
 
     test('closing a changed sheet asks first', async () => {

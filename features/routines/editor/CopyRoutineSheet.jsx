@@ -8,14 +8,13 @@ import MemberPicker from '../../../components/phone/MemberPicker';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useSnapshot } from '../../../hooks/useSnapshot';
 import { filterMembersById, getRoutineLimitMessage } from '../memberSelection';
-import StartDateSheet from '../StartDateSheet';
 import { useCopyRoutine } from '../useCopyRoutine';
 
 const copySchema = object({ member_ids: array().min(1, 'Choose who gets a copy.') });
 
 export default function CopyRoutineSheet({ routine, onClose }) {
     const snapshot = useSnapshot();
-    const { copyToMembers, prompt } = useCopyRoutine(routine);
+    const { copyToMembers } = useCopyRoutine(routine);
     const members = snapshot.members.filter((member) => member.id !== routine.member_id);
     const form = useForm({
         resolver: yupResolver(copySchema),
@@ -45,7 +44,6 @@ export default function CopyRoutineSheet({ routine, onClose }) {
                 isMultiple
                 members={members}
             />
-            {prompt && <StartDateSheet {...prompt} />}
         </FormSheet>
     );
 }

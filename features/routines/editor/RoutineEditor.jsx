@@ -12,7 +12,6 @@ import ToggleRow from '../../../components/phone/ToggleRow';
 import { useHouseholdTime } from '../../../hooks/useHouseholdTime';
 import { useConfirm } from '../../../hooks/useOverlay';
 import { useSnapshot } from '../../../hooks/useSnapshot';
-import StartDateSheet from '../StartDateSheet';
 import { useDeleteRoutine } from '../useRoutineMutations';
 import ConflictSheet from './ConflictSheet';
 import CopyRoutineSheet from './CopyRoutineSheet';
@@ -26,10 +25,7 @@ export default function RoutineEditor({ initialRoutine }) {
     const confirm = useConfirm();
     const deleteRoutine = useDeleteRoutine();
     const [isCopying, setIsCopying] = useState(false);
-    const { form, storedRoutine, saveDraft, leaveScreen, startDatePrompt, conflict } = useRoutineEditor(
-        initialRoutine,
-        today,
-    );
+    const { form, storedRoutine, saveDraft, leaveScreen, conflict } = useRoutineEditor(initialRoutine, today);
     const { control } = form;
     const { isDirty } = form.formState;
     const isNew = !initialRoutine.updated_at;
@@ -84,7 +80,6 @@ export default function RoutineEditor({ initialRoutine }) {
             {isCopying && storedRoutine && (
                 <CopyRoutineSheet routine={storedRoutine} onClose={() => setIsCopying(false)} />
             )}
-            {startDatePrompt && <StartDateSheet {...startDatePrompt} />}
             {conflict && <ConflictSheet {...conflict} />}
         </FormScreen>
     );

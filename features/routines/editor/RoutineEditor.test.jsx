@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMember, buildRoutine, buildSnapshot, buildTask } from '../../../test/factories';
 import { createErrorReply } from '../../../test/mockServer';
+import { getModalTitles } from '../../../test/modals';
 import { renderPhone } from '../../../test/renderPhone';
 import { flushRequests } from '../../../test/timers';
 import { pressControl, typeInField } from '../../../test/userActions';
@@ -189,6 +190,18 @@ describe('a task added to an ended block', () => {
 
         expect(getLastReplacement(server).tasks.map((task) => task.starts_on)).toEqual([null, null, expectedStartDate]);
     });
+
+    test('is not saved if the question is closed', async () => {
+        const server = await renderEditor({ now: EVENING });
+        await addTask('Feed the cat');
+        await pressControl('Save');
+
+        fireEvent(screen.getByLabelText('When should this start?'), 'requestClose');
+        await flushRequests();
+
+        expect(getModalTitles()).toEqual([]);
+        expect(getLastReplacement(server)).toBeUndefined();
+    });
 });
 
 describe('a conflict with another parent', () => {
@@ -211,6 +224,19 @@ describe('a conflict with another parent', () => {
         await pressControl('Save my version');
 
         expect(getLastReplacement(server)).toMatchObject({ title: 'My title', updated_at: newerRoutine.updated_at });
+    });
+
+    test('"Save my version" asks for a start date in the same modal', async () => {
+        const routes = { 'PUT /routines/{id}': createErrorReply(409, 'stale_edit') };
+        await renderEditor({ now: EVENING, routes });
+        await addTask('Feed the cat');
+        await pressControl('Save');
+        await pressControl('From tomorrow');
+
+        await pressControl('Save my version');
+
+        expect(screen.getByText('When should this start?')).toBeOnTheScreen();
+        expect(getModalTitles()).toEqual(['This routine has changed']);
     });
 
     test('"Use their version" loads it into the form', async () => {

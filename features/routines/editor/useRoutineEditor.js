@@ -20,7 +20,7 @@ export function useRoutineEditor(initialRoutine, today) {
     const snapshot = useSnapshot();
     const { requestSync } = useSnapshotStatus();
     const { showToast } = useToast();
-    const { applyStartDates, prompt } = useStartDatePrompt();
+    const applyStartDates = useStartDatePrompt();
     const createRoutines = useCreateRoutines();
     const replaceRoutine = useReplaceRoutine();
     const [partnerRoutineId] = useState(generateId);
@@ -51,6 +51,8 @@ export function useRoutineEditor(initialRoutine, today) {
     const submitForm = useFormSubmit(form, async (values) => {
         const bodies = toRoutineBodies(values, { routineId: initialRoutine.id, partnerRoutineId, today });
         const routines = await applyStartDates(bodies);
+        // The conflict sheet closes only now, because the start date prompt opens in its modal.
+        setHasConflict(false);
         if (!routines) return;
         try {
             await saveRoutines(routines);
@@ -75,7 +77,6 @@ export function useRoutineEditor(initialRoutine, today) {
 
     function keepDraft() {
         updatedAtRef.current = storedRoutine?.updated_at;
-        setHasConflict(false);
         saveDraft();
     }
 
@@ -91,5 +92,5 @@ export function useRoutineEditor(initialRoutine, today) {
         onUseStored: loadStoredRoutine,
         onClose: () => setHasConflict(false),
     };
-    return { form, storedRoutine, saveDraft, leaveScreen, startDatePrompt: prompt, conflict };
+    return { form, storedRoutine, saveDraft, leaveScreen, conflict };
 }

@@ -12,7 +12,6 @@ import { useToast } from '../../../hooks/useOverlay';
 import { navigateBack } from '../../../services/navigation';
 import { filterMembersById, getDefaultMemberIds, getRoutineLimitMessage } from '../memberSelection';
 import NoMembersState from '../NoMembersState';
-import StartDateSheet from '../StartDateSheet';
 import { useCopyRoutine } from '../useCopyRoutine';
 import { ROUTINE_TEMPLATES } from './routineTemplates';
 import TemplateCard from './TemplateCard';
@@ -21,7 +20,7 @@ const NO_MEMBER_MESSAGE = 'Choose who the routine is for.';
 
 function TemplateItem({ template, snapshot, members, onCustomize }) {
     const { showToast, showErrorToast } = useToast();
-    const { copyToMembers, isCopying, prompt } = useCopyRoutine(template);
+    const { copyToMembers, isCopying } = useCopyRoutine(template);
     const recipients = members.filter(
         (member) =>
             !snapshot.routines.some(({ member_id, title }) => member_id === member.id && title === template.title),
@@ -35,16 +34,13 @@ function TemplateItem({ template, snapshot, members, onCustomize }) {
     }
 
     return (
-        <>
-            <TemplateCard
-                template={template}
-                isAdded={members.length > 0 && recipients.length === 0}
-                isAdding={isCopying}
-                onAdd={handleAdd}
-                onCustomize={onCustomize}
-            />
-            {prompt && <StartDateSheet {...prompt} />}
-        </>
+        <TemplateCard
+            template={template}
+            isAdded={members.length > 0 && recipients.length === 0}
+            isAdding={isCopying}
+            onAdd={handleAdd}
+            onCustomize={onCustomize}
+        />
     );
 }
 
