@@ -110,6 +110,16 @@ test('a reward becomes a goal on the TV and is redeemed', async ({ household, op
     await expect(phone.getByText('−20')).toBeVisible();
 });
 
+test('each day of the history is a full touch target on the narrowest phone', async ({ household, openPhone }) => {
+    const member = await household.addMember();
+    await setServerClock('2027-01-13T07:42:00Z');
+    const phone = await openPhone(household, { path: `/member/${member.id}`, viewport: { width: 360, height: 740 } });
+
+    const { width, height } = await phone.getByRole('button', { name: 'Tuesday, 12 January' }).boundingBox();
+
+    expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+});
+
 test('"Did them" restores the streak that yesterday ended', async ({ household, openPhone }) => {
     const member = await household.addMember();
     const { tasks } = await household.addRoutine(member);

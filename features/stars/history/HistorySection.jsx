@@ -17,7 +17,7 @@ export default function HistorySection({ member, today }) {
 
     function renderHistory() {
         if (days?.length > 0) {
-            return <HistoryGrid days={days} today={today} color={member.color} onSelectDate={setSelectedDate} />;
+            return <HistoryGrid days={days} color={member.color} onSelectDate={setSelectedDate} />;
         }
         if (days) {
             return (
@@ -30,7 +30,7 @@ export default function HistorySection({ member, today }) {
         }
         if (error)
             return <Banner tone="error" message={getErrorMessage(error)} actionLabel="Try again" onAction={refetch} />;
-        return <Skeleton count={1} height={160} />;
+        return <Skeleton count={1} height={256} />;
     }
 
     return (
