@@ -32,6 +32,7 @@ test('stale report with the longest values', async ({ household, openPhone, open
 
     const tv = await openTv(household, { prepare: injectLongestWeather });
     await expect(tv.getByText('Freezing drizzle')).toBeVisible();
+    await expect(tv.getByText('Updated 2 h ago')).toBeVisible();
     await captureTv(tv, 'weather-stale');
 
     const phone = await openPhone(household, { prepare: injectLongestWeather });

@@ -3,6 +3,9 @@ const { randomUUID } = require('node:crypto');
 const { API_URL } = require('./addresses');
 
 const PASSWORD = 'correct-horse-battery';
+const WEATHER_CELL_DEGREES = 0.1;
+
+let allocatedCellCount = 0;
 
 /** Sends a JSON or FormData request and returns the parsed answer. Throws unless the status is 2xx. */
 async function callApi(method, path, { body, token, apiUrl = API_URL } = {}) {
@@ -39,11 +42,20 @@ async function createParent(email = generateEmail()) {
     return { email, password: PASSWORD, token, request };
 }
 
-/** Creates a parent with a household in Leeds. `settings` are household fields. */
+/**
+ * Returns a longitude in a weather grid cell of its own. Households of one cell share a report, and each test sets the
+ * clock back, so a shared cell would hand a test the report that an earlier one fetched in the future.
+ */
+function allocateLongitude() {
+    allocatedCellCount += 1;
+    return -1.5 + allocatedCellCount * WEATHER_CELL_DEGREES;
+}
+
+/** Creates a parent with a household whose location is labelled Leeds. `settings` are household fields. */
 async function createHousehold({ subscription = 'active', email, ...settings } = {}) {
     const parent = await createParent(email);
     const { request } = parent;
-    const location = { timezone: 'Europe/London', lat: 53.8, lon: -1.55, place_label: 'Leeds' };
+    const location = { timezone: 'Europe/London', lat: 53.8, lon: allocateLongitude(), place_label: 'Leeds' };
     await request('POST', '/household', { name: 'Our family', ...location });
     await request('PATCH', '/household', { units: 'metric', clock_format: 24, ...settings });
     await request('POST', '/dev/subscription', { state: subscription });
