@@ -50,7 +50,12 @@ const styles = StyleSheet.create({
     },
     wrapping: { flexWrap: 'wrap', rowGap: 0 },
     message: { flex: 1, paddingVertical: SPACING.md, fontSize: 14, lineHeight: 19 },
-    action: { justifyContent: 'center', minWidth: SIZES.touchTarget, minHeight: SIZES.touchTarget },
+    action: {
+        alignItems: 'flex-end',
+        justifyContent: 'center',
+        minWidth: SIZES.touchTarget,
+        minHeight: SIZES.touchTarget,
+    },
     actionBeside: { maxWidth: '45%' },
-    actionBelow: { width: '100%', alignItems: 'flex-end' },
+    actionBelow: { width: '100%' },
 });

@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         alignSelf: 'center',
         gap: 6,
-        marginTop: SPACING.sm,
+        marginVertical: SPACING.xs,
         paddingHorizontal: SPACING.md,
         paddingVertical: SPACING.xs,
         borderRadius: RADII.capsule,

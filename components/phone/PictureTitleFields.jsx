@@ -9,7 +9,7 @@ import Field from './Field';
 import FormTextField from './FormTextField';
 
 /** Edits the form fields `icon` and `title`. While `icon` is `defaultIcon` or a suggestion, typing suggests one. */
-export default function PictureTitleFields({ control, defaultIcon, firstCategory, ...textFieldProps }) {
+export default function PictureTitleFields({ control, defaultIcon, firstCategory, label, ...textFieldProps }) {
     const { field } = useController({ control, name: 'icon' });
     const [isIconChosen, setIsIconChosen] = useState(field.value !== defaultIcon);
 
@@ -23,18 +23,20 @@ export default function PictureTitleFields({ control, defaultIcon, firstCategory
     }
 
     return (
-        <View style={styles.row}>
-            <Field label="Picture">
+        <Field label={label}>
+            <View style={styles.row}>
                 <EmojiField value={field.value} onChange={handleChangeIcon} firstCategory={firstCategory} />
-            </Field>
-            <FormTextField
-                control={control}
-                name="title"
-                onChangeText={handleChangeTitle}
-                style={styles.title}
-                {...textFieldProps}
-            />
-        </View>
+                <FormTextField
+                    control={control}
+                    name="title"
+                    label={label}
+                    isLabelHidden
+                    onChangeText={handleChangeTitle}
+                    style={styles.title}
+                    {...textFieldProps}
+                />
+            </View>
+        </Field>
     );
 }
 

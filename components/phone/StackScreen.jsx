@@ -3,6 +3,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, MAX_TITLE_FONT_SCALE, SIZES, SPACING } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { navigateBack } from '../../services/navigation';
 import ConnectionNotice from './ConnectionNotice';
 import IconButton from './IconButton';
@@ -27,11 +28,14 @@ export default function StackScreen({
 }) {
     const { bottom } = useSafeAreaInsets();
     const navigationButton = NAVIGATION_BUTTONS[navigation];
+    // With large text, a text button needs more than its half of the free width.
+    const isTitleCentered = !useIsLargeText() || !action;
+    const sideStyle = [styles.side, isTitleCentered && styles.equalSide];
     return (
         <ScreenBackground>
             <ConnectionNotice />
             <View style={styles.bar}>
-                <View style={styles.side}>
+                <View style={sideStyle}>
                     {navigationButton && <IconButton {...navigationButton} onPress={() => onBack()} />}
                 </View>
                 {Boolean(title) && (
@@ -45,7 +49,7 @@ export default function StackScreen({
                         {title}
                     </ThemedText>
                 )}
-                <View style={[styles.side, styles.trailingSide]}>{action}</View>
+                <View style={[sideStyle, styles.trailingSide]}>{action}</View>
             </View>
             {notice}
             <ScreenContent bottomPadding={SPACING.xxl + (footer ? 0 : bottom)} {...contentProps} />
@@ -66,8 +70,9 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACING.screen,
         paddingVertical: SPACING.md,
     },
-    // Both sides grow from the width of a Save button, which centers the title.
+    // Each side is at least as wide as a Save button.
     side: { flexGrow: 1, minWidth: 68, minHeight: SIZES.touchTarget, flexDirection: 'row', gap: SPACING.sm },
+    equalSide: { flexBasis: 0 },
     trailingSide: { justifyContent: 'flex-end' },
     footer: {
         gap: SPACING.sm,

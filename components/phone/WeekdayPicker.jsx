@@ -21,11 +21,13 @@ export default function WeekdayPicker({ label, value, onChange, color = COLORS.a
                         label={name}
                         isSelected={isSelected}
                         onPress={() => onChange(value ^ (1 << index))}
-                        style={[styles.day, isSelected && { backgroundColor: accent }]}
+                        style={styles.target}
                     >
-                        <ThemedText variant="label" color={isSelected ? ink : COLORS.textSecondary}>
-                            {name[0]}
-                        </ThemedText>
+                        <View style={[styles.day, isSelected && { backgroundColor: accent }]}>
+                            <ThemedText variant="label" color={isSelected ? ink : COLORS.textSecondary}>
+                                {name[0]}
+                            </ThemedText>
+                        </View>
                     </Choice>
                 );
             })}
@@ -35,12 +37,11 @@ export default function WeekdayPicker({ label, value, onChange, color = COLORS.a
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', justifyContent: 'space-between' },
+    target: { flexShrink: 1, width: SIZES.touchTarget, height: SIZES.touchTarget, padding: 2 },
     day: {
-        flexShrink: 1,
+        flex: 1,
         alignItems: 'center',
         justifyContent: 'center',
-        width: SIZES.touchTarget,
-        height: SIZES.touchTarget,
         borderRadius: RADII.capsule,
         backgroundColor: COLORS.border,
     },

@@ -92,7 +92,7 @@ export default function MemberCard({ member, snapshot, today, block }) {
 const styles = StyleSheet.create({
     summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
     labels: { flex: 1 },
-    counters: { alignItems: 'flex-end', gap: SPACING.xs },
+    counters: { gap: SPACING.xs },
     inline: { flexDirection: 'row' },
     wrapping: { flexWrap: 'wrap' },
     ownRow: { flexDirection: 'row', width: '100%' },
@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: SPACING.sm,
         minHeight: SIZES.touchTarget,
+        paddingVertical: SPACING.sm,
         paddingHorizontal: SPACING.lg,
         borderTopWidth: 1,
         borderTopColor: COLORS.border,

@@ -30,7 +30,7 @@ export default function CalendarLinkRow({ link, onEdit }) {
             aria-checked={enabled}
             title={link.name}
             subtitle={joinLabels(member?.name, formatLinkStatus({ ...link, enabled }, nowMs))}
-            leading={<CheckMark isChecked={enabled} color={link.color} />}
+            leading={<CheckMark isChecked={enabled} color={link.color} size={32} />}
             trailing={link.status === 'ok' ? null : <Icon name="alert-triangle" size={18} color={COLORS.warning} />}
             accessory={
                 <IconButton

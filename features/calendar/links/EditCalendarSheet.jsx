@@ -63,6 +63,8 @@ export default function EditCalendarSheet({ link, isLastOfAccount, onClose }) {
                 <Button
                     label="Remove calendar"
                     variant="destructive"
+                    icon="trash-2"
+                    isCompact
                     isLoading={removeCalendar.isPending}
                     onPress={handleRemove}
                 />

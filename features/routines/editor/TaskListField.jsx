@@ -18,6 +18,7 @@ import TaskSheet from './TaskSheet';
 function TaskRow({ task, handle, today, onPress }) {
     return (
         <View style={styles.row}>
+            <View style={styles.separator} />
             {handle}
             <Touchable
                 aria-label={`${task.title}, ${formatCount(task.stars, 'star')}`}
@@ -91,7 +92,8 @@ export default function TaskListField({ control, today }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1, borderTopColor: COLORS.border },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    separator: { position: 'absolute', top: 0, left: 14, right: 14, height: 1, backgroundColor: COLORS.border },
     content: {
         flex: 1,
         flexDirection: 'row',
