@@ -20,8 +20,8 @@ import AvatarPicker from './AvatarPicker';
 import { memberSchema, ROLE_OPTIONS } from './memberForm';
 import { useDeleteMember, useSaveMember } from './useMemberMutations';
 
-/** Edits `member`, which is new if it has no `id`. */
-export default function MemberEditor({ member }) {
+/** Edits `member`, which is new if it has no `id`. `onDeleted` navigates away after a deletion. */
+export default function MemberEditor({ member, onDeleted }) {
     const { id: existingId, name, color, avatar, role } = member;
     const isNew = existingId === undefined;
     // A retry sends the same id, so a request whose answer was lost creates no second member.
@@ -47,7 +47,7 @@ export default function MemberEditor({ member }) {
             confirmLabel: 'Delete',
             isDestructive: true,
         });
-        if (isConfirmed) deleteMember.mutate(id, { onSuccess: () => leaveScreen() });
+        if (isConfirmed) deleteMember.mutate(id, { onSuccess: () => leaveScreen(onDeleted) });
     }
 
     return (

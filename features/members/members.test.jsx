@@ -11,8 +11,8 @@ import { pressControl, typeInField } from '../../test/userActions';
 const mira = buildMember();
 const theo = buildMember({ name: 'Theo', color: '#44C8CA', avatar: '🐙', sort: 1 });
 
-async function renderMembers(members = [mira, theo]) {
-    const { server, view } = await renderPhone({ path: '/members', snapshot: buildSnapshot({ members }) });
+async function renderMembers(members = [mira, theo], path = '/members') {
+    const { server, view } = await renderPhone({ path, snapshot: buildSnapshot({ members }) });
     const storeMembers = (nextMembers) => void server.updateSnapshot({ members: nextMembers });
     Object.assign(server.routes, {
         'POST /members': ({ body }) => storeMembers([...members, buildMember(body)]),
@@ -147,6 +147,17 @@ test('a confirmed deletion removes the member', async () => {
 
     expect(view.getPathname()).toBe('/members');
     expect(screen.queryByText('Mira')).toBeNull();
+});
+
+test('deleting a member from their own page returns to Today', async () => {
+    const { view } = await renderMembers([mira, theo], '/');
+    await pressControl(/^Mira/);
+    await pressControl('Edit Mira');
+
+    await pressControl('Delete member');
+    await pressControl('Delete');
+
+    expect(view.getPathname()).toBe('/');
 });
 
 test('a cancelled deletion sends nothing', async () => {

@@ -99,7 +99,7 @@ function MemberDetail({ member, snapshot }) {
         <IconButton
             icon="edit-2"
             label={`Edit ${member.name}`}
-            onPress={() => router.push({ pathname: '/members/edit', params: { id: member.id } })}
+            onPress={() => router.push({ pathname: '/members/edit', params: { id: member.id, origin: 'detail' } })}
         />
     );
 
