@@ -27,14 +27,13 @@ async function getDominantChannels(page, points) {
     return pixels.map((pixel) => ['red', 'green', 'blue'][pixel.indexOf(Math.max(...pixel))]);
 }
 
-test('a batch with a 16 MB photo adds the others, and Retry adds no duplicate', async ({ household, openPhone }) => {
+test('a batch with a 16 MB photo adds the others and names that one', async ({ household, openPhone }) => {
     const [first, second, third] = getDemoFiles();
     const phone = await openPhone(household, { path: '/photos' });
 
     await choosePhotos(phone, [first, createOversizedFile(second), third]);
-    await expect(phone.getByText('2 of 500 photos')).toBeVisible();
-    await phone.getByRole('button', { name: 'Retry' }).click();
 
+    await expect(phone.getByText('2 of 500 photos')).toBeVisible();
     await expect(phone.getByText('panorama.jpg')).toBeVisible();
     await expect(phone.getByText('Photos over 15 MB can’t be added.')).toBeVisible();
     expect(await household.request('GET', '/photos')).toHaveLength(2);

@@ -11,6 +11,7 @@ import { formatCount } from '../../utils/formatCount';
 import { isFailedUpload, useUploadQueue, useUploads } from './useUploads';
 
 const MAX_LISTED_NAMES = 10;
+const REJECTED_FILE_CODES = ['payload_too_large', 'unsupported_image', 'damaged_image', 'image_too_large'];
 const OVERSIZE_MESSAGE = `Photos over ${MAX_PHOTO_BYTES / 2 ** 20} MB can’t be added.`;
 
 /** Returns `[message, names]` pairs, so that a hundred uploads that failed offline take one row. */
@@ -32,6 +33,7 @@ export default function FailedUploads() {
     const { retryFailed, dismissFailed } = useUploadQueue();
     const uploads = useUploads().filter(isFailedUpload);
     if (uploads.length === 0) return null;
+    const canRetry = uploads.some(({ error }) => !REJECTED_FILE_CODES.includes(error.code));
 
     return (
         <Card tintColor={COLORS.error} style={styles.card}>
@@ -49,7 +51,7 @@ export default function FailedUploads() {
             ))}
             <View style={styles.row}>
                 <Button label="Dismiss" variant="secondary" isCompact onPress={dismissFailed} style={styles.fill} />
-                <Button label="Retry" isCompact onPress={retryFailed} style={styles.fill} />
+                {canRetry && <Button label="Try again" isCompact onPress={retryFailed} style={styles.fill} />}
             </View>
         </Card>
     );

@@ -122,6 +122,7 @@ test('refuses a file over 15 MB by name and adds the others', async () => {
 
     expect(screen.getByText('2 of 500 photos')).toBeOnTheScreen();
     expect(screen.getByText('panorama.jpg')).toBeOnTheScreen();
+    expect(screen.queryByText('Try again')).toBeNull();
 });
 
 test('retries only the failed upload, with the same id', async () => {
@@ -130,7 +131,7 @@ test('retries only the failed upload, with the same id', async () => {
     await uploads[0].disconnect();
     await uploads[1].succeed();
 
-    await pressControl('Retry');
+    await pressControl('Try again');
 
     expect(uploads.slice(2)).toMatchObject([{ fields: uploads[0].fields }]);
 });
