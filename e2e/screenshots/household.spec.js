@@ -76,7 +76,7 @@ test('TVs', async ({ household, openPhone }) => {
     await household.pairTv('The big television in the upstairs playroom');
     await setServerClock('2027-01-12T10:42:00Z');
 
-    await getButton(page, 'Enter a code').click();
+    await getButton(page, 'Pair a TV').click();
     await captureWhenVisible(page, 'Code on the TV', 'pair-tv');
     await getButton(page, 'Scan the code').click();
     await captureWhenVisible(page, 'Camera access is off', 'pair-tv-camera-denied');
