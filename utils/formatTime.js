@@ -21,7 +21,7 @@ export function formatDate(date, pattern = 'EEEE, d MMMM') {
 }
 
 /** Returns "Yesterday", "Today" or "Tomorrow", and any other `date` in `pattern`. */
-export function formatRelativeDate(date, today, pattern = 'EEEE d MMMM') {
+export function formatRelativeDate(date, today, pattern) {
     return LABEL_BY_DAY_OFFSET[countDaysBetween(today, date)] ?? formatDate(date, pattern);
 }
 

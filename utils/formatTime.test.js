@@ -13,7 +13,7 @@ test.each([
 test.each([
     ['2027-01-11', 'Yesterday'],
     ['2027-01-13', 'Tomorrow'],
-    ['2027-01-14', 'Thursday 14 January'],
+    ['2027-01-14', 'Thursday, 14 January'],
 ])('formatRelativeDate(%s) on 12 January is %s', (date, expected) => {
     expect(formatRelativeDate(date, '2027-01-12')).toBe(expected);
 });

@@ -72,7 +72,7 @@ test('agenda and editor', async ({ household, openPhone }) => {
     await page.getByRole('button', { name: /^School run/ }).click();
     await captureWhenVisible(page, 'Edit only this one', 'event-details');
     await getButton(page, 'Edit all repeats').click();
-    await captureWhenVisible(page, 'All repeats change.', 'event-editor');
+    await captureWhenVisible(page, 'apply to every repeat', 'event-editor');
     await page.getByRole('switch', { name: 'Stop on a date' }).click();
     await scrollToEnd(page);
     await captureWhenVisible(page, 'Last date', 'event-editor-repeat');

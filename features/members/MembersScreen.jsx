@@ -30,7 +30,7 @@ export default function MembersScreen() {
                             <MemberList members={members} />
                             {members.length > 1 && (
                                 <ThemedText variant="caption" align="center">
-                                    Drag to change the order of the columns on the TV.
+                                    Tap to edit. Drag to reorder the columns on the TV.
                                 </ThemedText>
                             )}
                         </>

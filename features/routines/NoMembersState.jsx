@@ -8,7 +8,7 @@ export default function NoMembersState() {
             emoji="👋"
             title="Who’s in your family?"
             message="Add a child to give them routines, stars and a column on the TV."
-            actionLabel="Add a member"
+            actionLabel="Add a child"
             onAction={() => router.push('/members/edit')}
         />
     );

@@ -15,7 +15,7 @@ export default function DaysOffRow({ periods, today }) {
             <ListRow
                 icon="umbrella"
                 title="Days off"
-                subtitle={plannedCount > 0 ? `${plannedCount} planned` : 'Ill or away? Keep streaks safe'}
+                subtitle={plannedCount > 0 ? `${plannedCount} planned` : 'Sick or away? Keep streaks safe'}
                 onPress={() => router.push('/days-off')}
                 accessory={<IconButton icon="plus" label="Add days off" onPress={() => setIsAdding(true)} />}
             />

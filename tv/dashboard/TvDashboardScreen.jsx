@@ -132,7 +132,7 @@ export default function TvDashboardScreen({ date, block, memberDays, isActive, o
                             size="medium"
                             emoji="👋"
                             title="Who lives here?"
-                            detail="Add your children and their routines in Starnest on your phone. They’ll appear here right away."
+                            detail="Add your children and their routines in Starnest on your phone. They’ll appear here straight away."
                         />
                     </TvCard>
                 )}

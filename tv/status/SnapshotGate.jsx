@@ -49,7 +49,7 @@ export default function SnapshotGate({ children }) {
             <TvStatusScreen
                 emoji="📡"
                 title="Time to reconnect"
-                detail="This TV needs the internet to check your subscription. Your stars and ticks are safe."
+                detail="Your stars are safe. This TV needs the internet to check your subscription."
             />
         );
     }

@@ -23,7 +23,7 @@ function describeDay({ isRestDay, items, nextDueBlock }, block) {
     const earlierBlocks = BLOCKS.slice(0, BLOCKS.indexOf(block));
     const earlierItems = items.filter((item) => !item.completion && earlierBlocks.includes(item.task.block));
     if (earlierItems.length > 0) {
-        return { emoji: '⏳', title: `${earlierItems.length} left from earlier`, detail: 'Find them in Show all' };
+        return { emoji: '⏳', title: `${earlierItems.length} left from earlier`, detail: 'Choose “Show all”' };
     }
     if (items.length > 0) return { emoji: '🎈', title: 'Free time', detail: `Nothing this ${block}` };
     if (nextDueBlock) return { emoji: '🎈', title: 'Free time', detail: 'Nothing today' };

@@ -34,7 +34,7 @@ export default function EventEditor({ id, occurrenceDate, initialValues, members
     return (
         <FormScreen title={id ? 'Edit event' : 'New event'} control={form.control} onSubmit={submitForm}>
             {Boolean(occurrenceDate) && <Banner message="Only this one changes. Its other repeats stay as they are." />}
-            {initialValues.repeat !== 'never' && <Banner icon="repeat" message="All repeats change." />}
+            {initialValues.repeat !== 'never' && <Banner icon="repeat" message="Your changes apply to every repeat." />}
             <FormTextField
                 control={form.control}
                 name="title"

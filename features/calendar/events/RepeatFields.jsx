@@ -45,7 +45,7 @@ export default function RepeatFields({ form }) {
                 <ListGroup>
                     <OptionRow
                         icon="repeat"
-                        label="Repeat"
+                        label="Repeats"
                         subtitle={getRepeatHint(repeat, startDate)}
                         options={REPEAT_OPTIONS}
                         value={repeat}
