@@ -39,6 +39,8 @@ export default function TabsLayout() {
     if (accessState in REDIRECT_BY_ACCESS_STATE) return <Redirect href={REDIRECT_BY_ACCESS_STATE[accessState]} />;
     return (
         <Tabs
+            // Without a subscription, Android Back returns to the Paywall underneath instead of the guarded first tab.
+            backBehavior={accessState === 'subscribed' ? 'firstRoute' : 'none'}
             screenOptions={{ headerShown: false }}
             screenLayout={({ route, children }) => (
                 <SubscriptionGuard routeName={route.name}>{children}</SubscriptionGuard>

@@ -51,6 +51,25 @@ test('the Paywall gives way to Today when the subscription starts', async () => 
     expect(view.getPathname()).toBe('/');
 });
 
+test('without a subscription, Back from Settings returns to the one Paywall', async () => {
+    const { view } = await renderPhone({ snapshot: buildSnapshotWith(EXPIRED) });
+    await pressControl('Settings');
+
+    await act(async () => router.back());
+
+    expect([view.getPathname(), router.canGoBack()]).toEqual(['/paywall', false]);
+});
+
+test('once the subscription starts, Back from a tab returns to Today', async () => {
+    const { server, view } = await renderPhone({ snapshot: buildSnapshotWith(EXPIRED) });
+    await pushSnapshot(server, { subscription: buildSnapshot().subscription });
+    await pressControl('Settings', 'tab');
+
+    await act(async () => router.back());
+
+    expect(view.getPathname()).toBe('/');
+});
+
 test('an open tab gives way to the Paywall when the subscription expires', async () => {
     const { server, view } = await renderPhone({ path: '/routines' });
 
