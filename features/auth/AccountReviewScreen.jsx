@@ -44,7 +44,7 @@ export default function AccountReviewScreen() {
             <QueryBoundary query={parentsQuery} skeleton={<Skeleton count={1} />}>
                 {(parents) => <ParentList parents={parents} />}
             </QueryBoundary>
-            <SectionLabel title="TVs" />
+            <SectionLabel title="TV" />
             <QueryBoundary query={devicesQuery} skeleton={<Skeleton count={1} />}>
                 {(devices) =>
                     devices.length > 0 ? (
