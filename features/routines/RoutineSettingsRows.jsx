@@ -13,9 +13,9 @@ export default function RoutineSettingsRows() {
             <ListRow icon="gift" title="Rewards" value={rewards.length} onPress={() => router.push('/rewards')} />
             <ListRow icon="umbrella" title="Days off" onPress={() => router.push('/days-off')} />
             <ToggleRow
-                icon="lock"
-                label="No ticking ahead"
-                subtitle="Later routines stay locked on the TV"
+                icon="eye"
+                label="Later blocks are view-only"
+                subtitle="Stops bedtime being ticked at breakfast"
                 value={household.later_blocks_view_only}
                 onChange={(isViewOnly) => updateHousehold.mutate({ later_blocks_view_only: isViewOnly })}
             />

@@ -96,7 +96,7 @@ describe('templates', () => {
 test('Settings makes later blocks view-only', async () => {
     const { server } = await renderPhone({ path: '/settings', routes: { 'PATCH /household': {} } });
 
-    await pressControl(/No ticking ahead/, 'switch');
+    await pressControl(/Later blocks are view-only/, 'switch');
 
     expect(server.getRequests('PATCH /household')[0].body).toEqual({ later_blocks_view_only: true });
 });
