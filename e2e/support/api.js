@@ -42,10 +42,7 @@ async function createParent(email = generateEmail()) {
     return { email, password: PASSWORD, token, request };
 }
 
-/**
- * Returns a longitude in a weather grid cell of its own. Households of one cell share a report, and each test sets the
- * clock back, so a shared cell would hand a test the report that an earlier one fetched in the future.
- */
+/** Returns a longitude in a weather grid cell of its own, so that no test receives another test's report. */
 function allocateLongitude() {
     allocatedCellCount += 1;
     return -1.5 + allocatedCellCount * WEATHER_CELL_DEGREES;

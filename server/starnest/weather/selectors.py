@@ -13,7 +13,8 @@ REFRESH_INTERVAL = timedelta(minutes=30)
 
 
 def get_fresh_caches(*, now: datetime) -> QuerySet[WeatherCache]:
-    return WeatherCache.objects.filter(fetched_at__gt=now - REFRESH_INTERVAL)
+    # A report from the future, left by a clock that was set back, would not be refreshed for long.
+    return WeatherCache.objects.filter(fetched_at__gt=now - REFRESH_INTERVAL, fetched_at__lte=now)
 
 
 def group_stale_households(*, now: datetime) -> list[list[UUID]]:

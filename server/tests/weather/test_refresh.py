@@ -78,6 +78,15 @@ def test_repeated_task_does_not_bump_the_version(source, household):
     assert get_version(household) == version
 
 
+def test_report_from_before_the_clock_was_set_back_is_refreshed(source, household, clock):
+    refresh_stale_weather()
+    clock.advance(hours=-3)
+
+    refresh_stale_weather()
+
+    assert WeatherCache.objects.get().fetched_at == clock.now
+
+
 def test_nearby_households_share_one_request(source, household):
     HouseholdFactory(lat=40.74, lon=-73.99)
     HouseholdFactory(**LISBON)
