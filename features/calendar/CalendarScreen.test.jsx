@@ -187,14 +187,32 @@ describe('editor', () => {
         expect(server.getRequests(route)[0].body).toMatchObject({ title: 'Piano exam', start: '2027-01-14T17:00:00' });
     });
 
-    test('editing the series keeps its start and its rule', async () => {
+    test('renaming the series sends nothing else, which keeps a co-parent’s edit', async () => {
         const { server } = await renderCalendar({ routes: { 'PATCH /events/{id}': {} } });
 
         await pressControl(/^Piano/);
         await pressControl('Edit all repeats');
+        await typeInField('Title', 'Piano exam');
         await pressControl('Save');
 
-        const [{ body }] = server.getRequests('PATCH /events/{id}');
-        expect(body).toMatchObject({ start: '2027-01-07T17:00:00', repeat: 'weekly', repeat_days: 8 });
+        expect(server.getRequests('PATCH /events/{id}')[0].body).toEqual({ title: 'Piano exam' });
+    });
+
+    test('changing a weekday of the series sends its whole schedule', async () => {
+        const { server } = await renderCalendar({ routes: { 'PATCH /events/{id}': {} } });
+
+        await pressControl(/^Piano/);
+        await pressControl('Edit all repeats');
+        await pressControl('Monday', 'checkbox');
+        await pressControl('Save');
+
+        expect(server.getRequests('PATCH /events/{id}')[0].body).toEqual({
+            all_day: false,
+            start: '2027-01-07T17:00:00',
+            end: '2027-01-07T17:45:00',
+            repeat: 'weekly',
+            repeat_days: 9,
+            repeat_until: null,
+        });
     });
 });

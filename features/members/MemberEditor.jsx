@@ -34,8 +34,8 @@ export default function MemberEditor({ member, onDeleted }) {
     const saveMember = useSaveMember();
     const deleteMember = useDeleteMember();
 
-    const handleSubmit = useFormSubmit(form, async (values) => {
-        await saveMember.mutateAsync({ id, isNew, values });
+    const handleSubmit = useFormSubmit(form, async (values, changedValues) => {
+        await saveMember.mutateAsync({ id, isNew, values: isNew ? values : changedValues });
         playSuccessHaptic();
         leaveScreen();
     });

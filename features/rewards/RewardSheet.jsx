@@ -33,8 +33,9 @@ export default function RewardSheet({ reward, onClose }) {
     });
     const { control } = form;
 
-    const handleSubmit = useFormSubmit(form, async (values) => {
-        await (reward ? updateReward : createReward).mutateAsync({ id, ...values });
+    const handleSubmit = useFormSubmit(form, async (values, changedValues) => {
+        if (reward) await updateReward.mutateAsync({ id, ...changedValues });
+        else await createReward.mutateAsync({ id, ...values });
         onClose();
     });
 

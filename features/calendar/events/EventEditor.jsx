@@ -12,7 +12,7 @@ import { useToast } from '../../../hooks/useOverlay';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { AGENDA_DAY_COUNT } from '../../../utils/agenda';
 import { countDaysBetween } from '../../../utils/localTime';
-import { eventSchema, toEventFields } from './eventForm';
+import { eventSchema, toEventChanges, toEventFields } from './eventForm';
 import RepeatFields from './RepeatFields';
 import SpanFields from './SpanFields';
 import { useSaveEvent } from './useEvents';
@@ -24,8 +24,9 @@ export default function EventEditor({ id, occurrenceDate, initialValues, members
     const form = useForm({ resolver: yupResolver(eventSchema), defaultValues: initialValues });
     const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
     const saveEvent = useSaveEvent({ id, occurrenceDate });
-    const submitForm = useFormSubmit(form, async (values) => {
-        await saveEvent.mutateAsync(toEventFields(values));
+    const submitForm = useFormSubmit(form, async (values, changedValues) => {
+        const isUpdate = Boolean(id) && !occurrenceDate;
+        await saveEvent.mutateAsync(isUpdate ? toEventChanges(values, changedValues) : toEventFields(values));
         leaveScreen();
         const isLater = countDaysBetween(today, values.start_date) >= AGENDA_DAY_COUNT;
         showToast(isLater ? 'Saved. It’s under “Later” in the calendar.' : 'Event saved');

@@ -97,3 +97,10 @@ export function toEventFields({ start_date, start_minute, end_date, end_minute, 
         end: `${end_date}T${serializeTimeOfDay(end_minute)}`,
     };
 }
+
+/** Returns the fields of a PATCH. The dates, times and repeat depend on each other, so they are sent together. */
+export function toEventChanges(values, changedValues) {
+    const { title, member_id, ...scheduleChanges } = changedValues;
+    const isScheduleChanged = Object.keys(scheduleChanges).length > 0;
+    return { ...(isScheduleChanged && toEventFields(values)), title, member_id };
+}

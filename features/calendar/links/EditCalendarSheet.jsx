@@ -28,8 +28,8 @@ export default function EditCalendarSheet({ link, isLastOfAccount, onClose }) {
     const removeCalendar = useCalendarMutation((api) => api.DELETE('/calendars/{id}', { params: { path: { id } } }), {
         onError: showErrorToast,
     });
-    const submitForm = useFormSubmit(form, async (values) => {
-        await updateCalendar.mutateAsync(values);
+    const submitForm = useFormSubmit(form, async (values, changedValues) => {
+        await updateCalendar.mutateAsync(changedValues);
         onClose();
     });
 
