@@ -1,4 +1,5 @@
 from datetime import UTC, date, datetime, time, timedelta
+from functools import partial
 from zoneinfo import ZoneInfo
 
 from django.db import models
@@ -38,8 +39,9 @@ class Household(BaseModel):
     idle_minutes = models.PositiveSmallIntegerField(default=5)
     slide_seconds = models.PositiveSmallIntegerField(default=10)
     night_hours_enabled = models.BooleanField(default=False)
-    night_starts_at = models.TimeField(default=time(22))
-    night_ends_at = models.TimeField(default=time(6))
+    # Callables, because Django's check warns about a fixed default that is within 10 s of now.
+    night_starts_at = models.TimeField(default=partial(time, 22))
+    night_ends_at = models.TimeField(default=partial(time, 6))
     later_blocks_view_only = models.BooleanField(default=False)
     setup_checklist_dismissed = models.BooleanField(default=False)
 

@@ -2,6 +2,7 @@
 
 import datetime
 import django.db.models.deletion
+import functools
 import starnest.core.clock
 import uuid
 from django.db import migrations, models
@@ -30,8 +31,8 @@ class Migration(migrations.Migration):
                 ('idle_minutes', models.PositiveSmallIntegerField(default=5)),
                 ('slide_seconds', models.PositiveSmallIntegerField(default=10)),
                 ('night_hours_enabled', models.BooleanField(default=False)),
-                ('night_starts_at', models.TimeField(default=datetime.time(22, 0))),
-                ('night_ends_at', models.TimeField(default=datetime.time(6, 0))),
+                ('night_starts_at', models.TimeField(default=functools.partial(datetime.time, 22))),
+                ('night_ends_at', models.TimeField(default=functools.partial(datetime.time, 6))),
                 ('later_blocks_view_only', models.BooleanField(default=False)),
                 ('setup_checklist_dismissed', models.BooleanField(default=False)),
                 ('version', models.PositiveBigIntegerField(default=1)),
